@@ -1,0 +1,7 @@
+/** Synchronous storage for settings and other small values. */
+export interface KeyValueStore {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+  getKeys(): string[];
+}
