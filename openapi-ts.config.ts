@@ -1,0 +1,10 @@
+import { defineConfig } from '@hey-api/openapi-ts';
+
+export default defineConfig({
+  input: './server/openapi.json',
+  output: { path: 'src/api/generated' },
+  plugins: [
+    '@hey-api/typescript',
+    { name: 'zod', requests: false, responses: false },
+  ],
+});
