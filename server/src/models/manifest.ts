@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 export const MANIFEST_FILE_NAME = 'manifest.json';
 export const ART_FILE_NAME = 'art.jpg';
+/** Width and height of the art file. */
+export const ART_SIZE_PX = 600;
 
 const packageFileSchema = z
   .object({

@@ -1,10 +1,11 @@
-import { SAMPLE_RATE } from '../pcm.js';
+import { convertDbToGain, SAMPLE_RATE } from '../pcm.js';
 
-export type BiquadType = 'lowpass' | 'highpass' | 'bandpass';
+export type BiquadType = 'lowpass' | 'highpass' | 'bandpass' | 'highshelf';
 
 /**
  * A second-order filter for one channel at `SAMPLE_RATE`, with Audio EQ Cookbook coefficients
- * in transposed direct form II. The bandpass has unity gain at its centre.
+ * in transposed direct form II. The bandpass has unity gain at its centre. The high shelf has
+ * its poles at `frequencyHz` and rises to `shelfGainDb`.
  */
 export class Biquad {
   private b0 = 0;
@@ -19,6 +20,7 @@ export class Biquad {
     private readonly type: BiquadType,
     frequencyHz: number,
     private readonly q = Math.SQRT1_2,
+    private readonly shelfGainDb = 0,
   ) {
     this.setFrequency(frequencyHz);
   }
@@ -34,7 +36,12 @@ export class Biquad {
     const cosine = Math.cos(omega);
     const alpha = Math.sin(omega) / (2 * this.q);
     const a0 = 1 + alpha;
-    const [b0, b1, b2] = computeNumerator(this.type, cosine, alpha);
+    const [b0, b1, b2] = computeNumerator(
+      this.type,
+      cosine,
+      alpha,
+      this.shelfGainDb,
+    );
     this.b0 = b0 / a0;
     this.b1 = b1 / a0;
     this.b2 = b2 / a0;
@@ -61,6 +68,7 @@ function computeNumerator(
   type: BiquadType,
   cosine: number,
   alpha: number,
+  shelfGainDb: number,
 ): [number, number, number] {
   switch (type) {
     case 'lowpass':
@@ -69,5 +77,11 @@ function computeNumerator(
       return [(1 + cosine) / 2, -1 - cosine, (1 + cosine) / 2];
     case 'bandpass':
       return [alpha, 0, -alpha];
+    case 'highshelf': {
+      const low = (1 - cosine) / 2;
+      const band = alpha * convertDbToGain(shelfGainDb / 2);
+      const high = ((1 + cosine) / 2) * convertDbToGain(shelfGainDb);
+      return [low + band + high, 2 * (low - high), low - band + high];
+    }
   }
 }
