@@ -1,0 +1,46 @@
+import styled from 'styled-components/native';
+import { Fill, Row } from '../theme/layout';
+import type { ColorName } from '../theme/themes';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const TONES = {
+  info: { icon: 'information-outline', color: 'accent' },
+  success: { icon: 'check-circle-outline', color: 'melody' },
+  offline: { icon: 'cloud-off-outline', color: 'warning' },
+  warning: { icon: 'alert-outline', color: 'warning' },
+  error: { icon: 'alert-circle-outline', color: 'error' },
+} satisfies Record<string, { icon: IconName; color: ColorName }>;
+
+export type BannerTone = keyof typeof TONES;
+
+const Frame = styled(Row)`
+  min-height: 48px;
+  padding-left: 12px;
+  border-radius: ${({ theme }) => theme.radii.medium}px;
+  background-color: ${({ theme }) => theme.colors.surfaceElevated};
+`;
+
+const Message = styled(Fill)`
+  padding: 10px 12px 10px 4px;
+`;
+
+export interface BannerProps {
+  message: string;
+  tone?: BannerTone;
+  action?: { label: string; onPress(): void };
+}
+
+export function Banner({ message, tone = 'info', action }: BannerProps) {
+  const { icon, color } = TONES[tone];
+  return (
+    <Frame role="alert" aria-live="polite">
+      <Icon name={icon} color={color} size={22} />
+      <Message>
+        <Text variant="caption">{message}</Text>
+      </Message>
+      {action && <Button variant="link" {...action} />}
+    </Frame>
+  );
+}

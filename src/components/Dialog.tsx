@@ -1,0 +1,23 @@
+import { Modal, useWindowDimensions } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { DialogCard, type DialogCardProps } from './DialogCard';
+
+/** A modal dialog that is visible while it is mounted. */
+export function Dialog(props: DialogCardProps) {
+  const { width, height } = useWindowDimensions();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={props.title}
+      supportedOrientations={[width > height ? 'landscape' : 'portrait']}
+      onRequestClose={props.onClose}
+    >
+      {/* On Android a modal is outside the app's root view. */}
+      <GestureHandlerRootView>
+        <DialogCard {...props} />
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
