@@ -7,7 +7,6 @@ export interface PlayableTrack extends BeatGrid {
   id: string;
   title: string;
   artist: string | null;
-  artUri: string | null;
   /** Shown in place of missing art. */
   labelColor: string;
   durationMs: number;
