@@ -17,6 +17,7 @@ interface ListRowProps {
   detail?: string;
   icon?: IconName;
   color?: ColorName;
+  iconColor?: ColorName;
   /** Shown at the end of the row. */
   accessory?: ReactNode;
   onPress?(): void;
@@ -27,12 +28,13 @@ export function ListRow({
   detail,
   icon,
   color,
+  iconColor = color ?? 'textSecondary',
   accessory,
   onPress,
 }: ListRowProps) {
   const content = (
     <Frame>
-      {icon && <Icon name={icon} color={color ?? 'textSecondary'} />}
+      {icon && <Icon name={icon} color={iconColor} />}
       <Fill>
         <Text variant="heading" color={color}>
           {title}

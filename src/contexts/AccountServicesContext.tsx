@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useEffect, useState, type ReactNode } from 'react';
+import type { User } from '../api/generated/types.gen';
 import {
   createAccountServices,
   type AccountServices,
@@ -12,23 +13,24 @@ export const AccountServicesContext = createContext<AccountServices | null>(
 );
 
 interface AccountServicesProviderProps {
-  userId: string;
+  user: User;
   children: ReactNode;
 }
 
-/** Runs the services of one account for as long as it is mounted. */
+/** Runs the services of one account for as long as it is mounted. Key it by `user.id`. */
 export function AccountServicesProvider({
-  userId,
+  user,
   children,
 }: AccountServicesProviderProps) {
   const appServices = useAppServices();
+  const [initialUser] = useState(user);
   const [services, setServices] = useState<AccountServices | null>(null);
 
   useEffect(() => {
-    const accountServices = createAccountServices(appServices, userId);
+    const accountServices = createAccountServices(appServices, initialUser);
     setServices(accountServices);
     return () => accountServices.dispose();
-  }, [appServices, userId]);
+  }, [appServices, initialUser]);
 
   if (!services) return null;
   return (

@@ -74,9 +74,12 @@ function renderScreenLayout({ children }: { children: ReactElement }) {
   return <ScreenLayout>{children}</ScreenLayout>;
 }
 
-export interface RootNavigatorProps {
-  isSignedIn: boolean;
+export interface RouteObserver {
   onRouteFocus?(routeName: RouteName): void;
+}
+
+interface RootNavigatorProps extends RouteObserver {
+  isSignedIn: boolean;
 }
 
 /** The sign-in screens stay reachable while signed in, to replace an expired token. */

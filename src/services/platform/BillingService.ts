@@ -4,18 +4,23 @@ export type Product = {
   priceText: string;
 } & ({ type: 'credits'; creditCount: number } | { type: 'premium' });
 
+export interface CompletedPurchase {
+  transactionId: string;
+  receipt: string;
+}
+
 export type PurchaseResult =
   | { status: 'purchased'; receipt: string }
-  /** The purchase awaits approval. `restore` returns its receipt once it completes. */
-  | { status: 'pending' }
+  /** The purchase awaits approval. `restore` lists it once it completes. */
+  | { status: 'pending'; transactionId: string }
   | { status: 'cancelled' };
 
 /** An in-app purchase provider. Every method rejects when the provider fails. */
 export interface BillingService {
   getProducts(): Promise<Product[]>;
   purchase(productId: string): Promise<PurchaseResult>;
-  /** Returns the receipts of all completed purchases. */
-  restore(): Promise<string[]>;
+  /** Lists all completed purchases, without prompting the user. */
+  restore(): Promise<CompletedPurchase[]>;
   /** Returns the receipt of the current Premium period, or null without a subscription. */
   entitlement(): Promise<string | null>;
 }

@@ -1,3 +1,4 @@
+import type { AxiosAdapter } from 'axios';
 import type { AudioBackend } from '../../audio/AudioBackend';
 import type { AdService } from './AdService';
 import type { BillingService } from './BillingService';
@@ -14,6 +15,8 @@ import type { TokenStore } from './TokenStore';
 /** Everything that an entry point passes to `App`. */
 export interface PlatformServices {
   apiUrl: string;
+  /** Replaces axios's default transport. */
+  httpAdapter?: AxiosAdapter;
   audioBackend: AudioBackend;
   crashReporter: CrashReporter;
   device: Device;

@@ -1,0 +1,25 @@
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { Section } from '../../components/Section';
+import { Text } from '../../components/Text';
+import { Panel } from '../../theme/layout';
+import { ACKNOWLEDGEMENTS } from './acknowledgements';
+
+export function AcknowledgementsScreen() {
+  return (
+    <Screen title="Acknowledgements">
+      <Text color="textSecondary">
+        Splitwax is built on the work of these people and projects.
+      </Text>
+      {ACKNOWLEDGEMENTS.map(({ title, entries }) => (
+        <Section key={title} title={title}>
+          <Panel>
+            {entries.map(entry => (
+              <ListRow key={entry.title} {...entry} />
+            ))}
+          </Panel>
+        </Section>
+      ))}
+    </Screen>
+  );
+}
