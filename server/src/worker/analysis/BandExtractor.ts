@@ -12,6 +12,8 @@ const BAND_EDGES_HZ = [
   2000, 2320, 2700, 3150, 3700, 4400, 5300, 6400, 7700, 9500, 12000, 15500,
 ];
 const BAND_COUNT = BAND_EDGES_HZ.length - 1;
+export const BASS_BAND_COUNT = BAND_EDGES_HZ.indexOf(200);
+export const BAND_COUNT_BELOW_CYMBALS = BAND_EDGES_HZ.indexOf(4400);
 const BAND_EDGE_BINS = BAND_EDGES_HZ.map(edgeHz =>
   Math.ceil((edgeHz * FFT_SIZE) / SAMPLE_RATE),
 );

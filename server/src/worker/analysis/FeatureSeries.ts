@@ -27,6 +27,11 @@ export class FeatureSeries {
     this.frameCount++;
   }
 
+  getFrame(frame: number): Float32Array {
+    const offset = frame * this.featureCount;
+    return this.values.subarray(offset, offset + this.featureCount);
+  }
+
   getValue(frame: number, feature: number): number {
     return this.values[frame * this.featureCount + feature];
   }

@@ -1,13 +1,18 @@
 import type { StereoPcm } from '../pcm.js';
 import type { TrackMetadata } from '../task.js';
 import { BandExtractor } from './BandExtractor.js';
-import { findFirstBeatSec } from './beatPhase.js';
+import { BEATS_PER_BAR } from './bars.js';
+import { measureGridFit } from './beatPhase.js';
 import { ChromaExtractor } from './ChromaExtractor.js';
+import { findFirstDownbeatSec } from './downbeat.js';
 import { estimateKey } from './key.js';
 import { OnsetEnvelope } from './OnsetEnvelope.js';
 import { estimateTempo } from './tempo.js';
 
 const MIN_PULSE_CLARITY = 0.1;
+const MIN_GRID_FIT = 0.8;
+/** A downbeat that is measured this little before the first sample is on it. */
+const START_TOLERANCE_SEC = 0.006;
 
 export type MixtureAnalysis = Pick<
   TrackMetadata,
@@ -29,14 +34,24 @@ export class MixtureAnalyzer {
   }
 
   finish(): MixtureAnalysis {
+    const { bands } = this.bandExtractor;
     const chroma = this.chromaExtractor.finish();
-    const onsets = new OnsetEnvelope(this.bandExtractor.bands);
+    const onsets = new OnsetEnvelope(bands);
     const { bpm, pulseClarity } = estimateTempo(onsets);
+    const beatSec = 60 / bpm;
+    const downbeatSec = findFirstDownbeatSec(bands, chroma, beatSec);
+    const maxOffsetSec = Math.min(
+      BEATS_PER_BAR * beatSec - START_TOLERANCE_SEC,
+      bands.durationSec,
+    );
     return {
       bpm,
-      gridOffsetMs: Math.round(1000 * findFirstBeatSec(onsets, 60 / bpm)),
+      gridOffsetMs:
+        downbeatSec < maxOffsetSec ? Math.round(downbeatSec * 1000) : 0,
       key: estimateKey(chroma.computeMean()),
-      isGridConfident: pulseClarity >= MIN_PULSE_CLARITY,
+      isGridConfident:
+        pulseClarity >= MIN_PULSE_CLARITY &&
+        measureGridFit(onsets, downbeatSec, beatSec) >= MIN_GRID_FIT,
     };
   }
 }

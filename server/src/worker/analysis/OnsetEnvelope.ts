@@ -12,36 +12,38 @@ export class OnsetEnvelope {
   readonly frameRate: number;
   readonly durationSec: number;
 
-  constructor(bands: FeatureSeries) {
+  /** Uses the lowest `bandCount` bands. */
+  constructor(bands: FeatureSeries, bandCount = bands.featureCount) {
     this.values = new Float32Array(bands.frameCount);
     this.frameRate = bands.frameRate;
     this.durationSec = bands.durationSec;
-    for (let frame = 0; frame < bands.frameCount; frame++) {
-      this.values[frame] = computeFlux(bands, frame);
+    for (let frame = FLUX_LAG_FRAMES; frame < bands.frameCount; frame++) {
+      this.values[frame] = computeFlux(bands, bandCount, frame);
     }
   }
 
-  /** Returns the mean strength at `startSec` and every `periodSec` after it. */
+  /** Returns the mean strength at `pulseCount` times, `periodSec` apart, from `startSec` on. */
   computeCombMean(
     startSec: number,
     periodSec: number,
-    endSec = this.durationSec,
+    pulseCount = Math.ceil(this.durationSec / periodSec),
   ): number {
     let sum = 0;
-    let count = 0;
-    for (let timeSec = startSec; timeSec < endSec; timeSec += periodSec) {
-      const position = (timeSec + FLUX_LATENCY_SEC) * this.frameRate;
-      sum += interpolateValue(this.values, position);
-      count++;
+    for (let pulse = 0; pulse < pulseCount; pulse++) {
+      const timeSec = startSec + pulse * periodSec + FLUX_LATENCY_SEC;
+      sum += interpolateValue(this.values, timeSec * this.frameRate);
     }
-    return divideOrZero(sum, count);
+    return divideOrZero(sum, pulseCount);
   }
 }
 
-function computeFlux(bands: FeatureSeries, frame: number): number {
-  if (frame < FLUX_LAG_FRAMES) return 0;
+function computeFlux(
+  bands: FeatureSeries,
+  bandCount: number,
+  frame: number,
+): number {
   let flux = 0;
-  for (let band = 0; band < bands.featureCount; band++) {
+  for (let band = 0; band < bandCount; band++) {
     const previous = bands.getValue(frame - FLUX_LAG_FRAMES, band);
     flux += Math.max(0, bands.getValue(frame, band) - previous);
   }

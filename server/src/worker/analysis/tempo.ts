@@ -25,7 +25,7 @@ const MAX_ROUNDING_DRIFT_SEC = 0.015;
 
 const PREFERRED_BPM = 120;
 const PREFERENCE_WIDTH_OCTAVES = 0.55;
-const MIN_EIGHTH_NOTE_RATIO = 0.4;
+const MIN_EIGHTH_NOTE_RATIO = 0.45;
 
 export interface Tempo {
   bpm: number;

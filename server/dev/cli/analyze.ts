@@ -1,0 +1,35 @@
+import { basename, resolve } from 'node:path';
+import { MixtureAnalyzer } from '../../src/worker/analysis/MixtureAnalyzer.js';
+import { streamAudioFile } from '../../src/worker/decoding/decodeAudioFile.js';
+import { readTags } from '../../src/worker/decoding/readTags.js';
+import { SAMPLE_RATE } from '../../src/worker/pcm.js';
+
+async function analyzeFile(path: string) {
+  const analyzer = new MixtureAnalyzer();
+  let frameCount = 0;
+  for await (const chunk of streamAudioFile(path)) {
+    analyzer.write(chunk);
+    frameCount += chunk[0].length;
+  }
+  const { title, artist, art } = await readTags(path, basename(path));
+  return {
+    durationMs: Math.round((frameCount * 1000) / SAMPLE_RATE),
+    title,
+    artist,
+    hasArt: art !== null,
+    ...analyzer.finish(),
+  };
+}
+
+const paths = process.argv.slice(2);
+if (paths.length === 0) {
+  console.error('Usage: npm run analyze -- FILE...');
+  process.exit(2);
+}
+for (const path of paths) {
+  // npm runs scripts in the package's directory; INIT_CWD is the caller's.
+  const result = await analyzeFile(
+    resolve(process.env.INIT_CWD ?? '', path),
+  ).catch((error: Error) => ({ error: error.message }));
+  console.log(JSON.stringify(result));
+}
