@@ -3,6 +3,11 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['{src/audio,dev/native-audio-host}/**/*.test.ts'],
+    globalSetup: 'dev/native-audio-host/globalSetup.ts',
+    // The addon has process-wide state, so each test file needs its own process.
+    pool: 'forks',
+    // Memory tests collect garbage before they measure.
+    execArgv: ['--expose-gc'],
     testTimeout: 180_000,
   },
 });

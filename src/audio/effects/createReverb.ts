@@ -1,0 +1,79 @@
+import type { AudioGraph } from '../AudioBackend';
+import { BUTTERWORTH_Q_DB, convertDbToGain } from '../graph/decibels';
+import type { GraphNode } from '../graph/nodes';
+import {
+  convertFramesToDelayTime,
+  QUANTUM_FRAMES,
+  SAMPLE_RATE,
+} from '../graph/time';
+import type { Effect } from './Effect';
+
+// Primes that nearly double, so the 4,096 sums of their subsets cover 1.7 s evenly.
+const STAGE_DELAYS_FRAMES = [
+  29, 59, 109, 211, 409, 787, 1511, 2903, 5569, 10_691, 20_533, 39_419,
+];
+const DECAY_DB_PER_SEC = 24;
+const LOW_CUT_HZ = 200;
+const HIGH_CUT_HZ = 7000;
+const WET_GAIN = 0.7;
+
+/** Two signals, each as the nodes that sum to it. */
+type SignalPair = [sum: GraphNode[], difference: GraphNode[]];
+
+function computeDecayGain(delayFrames: number): number {
+  return convertDbToGain((-DECAY_DB_PER_SEC * delayFrames) / SAMPLE_RATE);
+}
+
+function connectAll(sources: GraphNode[], destination: GraphNode): GraphNode {
+  for (const source of sources) source.connect(destination);
+  return destination;
+}
+
+/** Delays the second signal, and returns its sum with and its difference from the first. */
+function addStage(
+  graph: AudioGraph,
+  [first, second]: SignalPair,
+  delayFrames: number,
+): SignalPair {
+  const delay = graph.createDelay(
+    (delayFrames + 2 * QUANTUM_FRAMES) / SAMPLE_RATE,
+  );
+  delay.delayTime.value = convertFramesToDelayTime(delayFrames);
+  connectAll(second, delay);
+  const direct = connectAll(first, graph.createGain());
+  const gain = computeDecayGain(delayFrames);
+  return [
+    [direct, delay.connect(graph.createGain(gain))],
+    [direct, delay.connect(graph.createGain(-gain))],
+  ];
+}
+
+/**
+ * A feed-forward lattice in which each stage doubles the echo count. Its two outputs are a Golay
+ * complementary pair, which makes an uncorrelated left and right. On the phone a feedback cycle is
+ * silent, and a convolver makes the audio thread wait for other threads.
+ */
+export function createReverb(graph: AudioGraph, input: GraphNode): Effect {
+  const Q = BUTTERWORTH_Q_DB;
+  const filtered = input
+    .connect(graph.createFilter({ type: 'highpass', frequency: LOW_CUT_HZ, Q }))
+    .connect(
+      graph.createFilter({ type: 'lowpass', frequency: HIGH_CUT_HZ, Q }),
+    );
+  let signals: SignalPair = [[filtered], [filtered]];
+  let latticeGain = 1;
+  let tailFrames = 0;
+  for (const delayFrames of STAGE_DELAYS_FRAMES) {
+    signals = addStage(graph, signals, delayFrames);
+    latticeGain *= Math.hypot(1, computeDecayGain(delayFrames));
+    tailFrames += delayFrames;
+  }
+  // A hard pan adds both channels, which doubles the gain.
+  const output = graph.createGain(WET_GAIN / (2 * latticeGain));
+  const [left, right] = signals.map(nodes =>
+    connectAll(nodes, graph.createGain()),
+  );
+  left.connect(graph.createPanner(-1)).connect(output);
+  right.connect(graph.createPanner(1)).connect(output);
+  return { output, tailFrames };
+}

@@ -1,0 +1,98 @@
+import { createStore } from 'zustand/vanilla';
+import { DECK_IDS, type DeckId } from '../../models/deck';
+import type { AudioBackend } from '../AudioBackend';
+import { Effects } from '../effects/Effects';
+import type { GraphNode } from '../graph/nodes';
+import { SmoothedGain } from '../graph/SmoothedGain';
+import { addSoftClipper } from './addSoftClipper';
+import { ChannelStrip } from './ChannelStrip';
+import { clampControl } from './clampControl';
+import { Crossfader } from './Crossfader';
+import { LevelMeter } from './LevelMeter';
+import { OutputRouter } from './OutputRouter';
+
+/** The gain from any input to the output with every control at its default: room for two decks. */
+export const HEADROOM_GAIN = 0.5;
+export const DEFAULT_MASTER_VOLUME = 0.7;
+
+interface MixerState {
+  /** The knob's position, from 0 to 1. */
+  masterVolume: number;
+  isSplitCueOn: boolean;
+}
+
+/** A square-law taper. The top of the range is 6 dB above the default. */
+function computeMasterGain(volume: number): number {
+  return HEADROOM_GAIN * (volume / DEFAULT_MASTER_VOLUME) ** 2;
+}
+
+/** The signal path from the decks' stems to the output. */
+export class Mixer {
+  readonly store = createStore<MixerState>(() => ({
+    masterVolume: DEFAULT_MASTER_VOLUME,
+    isSplitCueOn: false,
+  }));
+  readonly channels: Record<DeckId, ChannelStrip>;
+  readonly crossfader: Crossfader;
+  readonly effects: Effects;
+  /** Joins the decks before the master volume. */
+  readonly masterInput: GraphNode;
+  /** The finished stereo mix, without the preview and cue buses. */
+  readonly masterOutput: GraphNode;
+  /** For players that are heard but never recorded. */
+  readonly previewInput: GraphNode;
+  private readonly masterGain: SmoothedGain;
+  private readonly masterMeter: LevelMeter;
+  private readonly router: OutputRouter;
+
+  constructor(backend: AudioBackend) {
+    this.masterGain = new SmoothedGain(backend, HEADROOM_GAIN);
+    this.masterMeter = new LevelMeter(backend);
+    this.masterInput = this.masterGain.node;
+    this.masterOutput = addSoftClipper(backend, this.masterInput)
+      .connect(this.masterMeter.node)
+      .connect(backend.createGain());
+
+    const cueBus = backend.createGain(HEADROOM_GAIN);
+    this.previewInput = backend.createGain(HEADROOM_GAIN);
+    backend.keepAlive(this.previewInput);
+    this.router = new OutputRouter(backend, {
+      master: this.masterOutput,
+      preview: this.previewInput,
+      cue: cueBus,
+    });
+
+    this.channels = {
+      A: new ChannelStrip(backend, cueBus),
+      B: new ChannelStrip(backend, cueBus),
+    };
+    this.crossfader = new Crossfader(backend);
+    this.effects = new Effects(backend, this.masterInput);
+    for (const deckId of DECK_IDS) {
+      this.channels[deckId].output
+        .connect(this.crossfader.getNode(deckId))
+        .connect(this.effects.getInput(deckId));
+    }
+  }
+
+  /** Returns the meter reading of the finished mix, from 0 to 1. */
+  getMasterLevel(): number {
+    return this.masterMeter.getLevel();
+  }
+
+  setMasterVolume(volume: number): void {
+    const masterVolume = clampControl('volume', volume, 0, 1);
+    this.masterGain.setGain(computeMasterGain(masterVolume));
+    this.store.setState({ masterVolume });
+  }
+
+  setSplitCue(isSplitCueOn: boolean): void {
+    this.router.setSplit(isSplitCueOn);
+    this.store.setState({ isSplitCueOn });
+  }
+
+  dispose(): void {
+    this.effects.dispose();
+    this.router.disconnect();
+  }
+}
