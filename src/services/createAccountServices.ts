@@ -32,12 +32,7 @@ export function createAccountServices(
   const userId = initialUser.id;
   const accountPath = getAccountPath(userId);
   const queryClient = createQueryClient();
-  const library = createLibraryServices({
-    platform,
-    apiClient,
-    queryClient,
-    userId,
-  });
+  const library = createLibraryServices({ platform, apiClient, userId });
   const engine = new AudioEngine({
     backend: platform.audioBackend,
     packageReader: library.packageReader,
@@ -63,7 +58,7 @@ export function createAccountServices(
       engine.audition.store.getState().trackId !== null,
   });
 
-  library.start();
+  library.start(engine);
   const stopPurchaseSync = startPurchaseSync(purchases);
   const unsubscribeFromSession = session.store.subscribe((state, previous) => {
     const isTokenReplaced =

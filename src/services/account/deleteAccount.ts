@@ -11,7 +11,6 @@ export async function deleteAccount(
   try {
     dispose();
     await library.eraseLocalData();
-    await platform.fileStore.removePath(accountPath);
     for (const key of platform.keyValueStore.getKeys()) {
       if (key.startsWith(accountPath)) platform.keyValueStore.removeItem(key);
     }

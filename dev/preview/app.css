@@ -1,0 +1,38 @@
+@font-face {
+  font-family: 'Barlow-Medium';
+  src: url('../../assets/fonts/Barlow-Medium.ttf');
+}
+@font-face {
+  font-family: 'Barlow-SemiBold';
+  src: url('../../assets/fonts/Barlow-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'Barlow-Bold';
+  src: url('../../assets/fonts/Barlow-Bold.ttf');
+}
+@font-face {
+  font-family: 'BarlowSemiCondensed-SemiBold';
+  src: url('../../assets/fonts/BarlowSemiCondensed-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'MaterialDesignIcons';
+  src: url('../../node_modules/@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+  background: #000;
+  user-select: none;
+}
+
+#root {
+  display: flex;
+}
+
+* {
+  scrollbar-width: none;
+}

@@ -1,0 +1,24 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+/** Chromium logs every refused or failed request itself, also when the app handles it. */
+const BROWSER_NETWORK_LOG = /^Failed to load resource/;
+
+/** Playwright's `test`, which also fails on any error or warning that the app logs. */
+export const test = baseTest.extend({
+  page: async ({ page }, runTest) => {
+    const logs = [];
+    page.on('pageerror', error => logs.push(error.stack));
+    page.on('console', message => {
+      if (
+        ['error', 'warning'].includes(message.type()) &&
+        !BROWSER_NETWORK_LOG.test(message.text())
+      ) {
+        logs.push(message.text());
+      }
+    });
+    await runTest(page);
+    expect(logs).toEqual([]);
+  },
+});
+
+export { expect };
