@@ -55,6 +55,15 @@ export class FakeFileStore implements FileStore {
     return new Uint8Array(this.getFile(path));
   }
 
+  async readByteRange(
+    path: string,
+    byteOffset: number,
+    byteCount: number,
+  ): Promise<Uint8Array> {
+    const end = byteOffset + byteCount;
+    return new Uint8Array(this.getFile(path).subarray(byteOffset, end));
+  }
+
   async writeText(path: string, text: string): Promise<void> {
     this.setFile(path, Buffer.from(text));
   }

@@ -2,6 +2,10 @@ import type { Track as ServerTrack } from '../api/generated/types.gen';
 import type { Mark } from './Mark';
 import type { PlayableTrack } from './PlayableTrack';
 
+export const NO_CATALOG_INDEX = -1;
+
+export type TrackGroup = 'catalog' | 'own';
+
 /** `complete` means that every file of the stem package is present and verified. */
 export type DownloadState = 'none' | 'queued' | 'complete';
 
@@ -16,7 +20,7 @@ export interface Track extends Omit<
   /** Sorted by `order`. */
   marks: readonly Mark[];
   hasArt: boolean;
-  /** Position in the catalog; 0 for the user's own tracks. */
+  /** Index in the catalog, or `NO_CATALOG_INDEX` for the user's own tracks. */
   catalogIndex: number;
   downloadState: DownloadState;
   syncState: SyncState;
@@ -31,6 +35,10 @@ export type TrackEdits = Pick<
 
 export function isCatalogTrack({ source }: Pick<Track, 'source'>): boolean {
   return source === 'factory' || source === 'curated';
+}
+
+export function getTrackGroup(track: Track): TrackGroup {
+  return isCatalogTrack(track) ? 'catalog' : 'own';
 }
 
 /** True when the server has the stems. They need not be on the phone. */

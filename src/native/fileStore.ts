@@ -48,6 +48,11 @@ export const fileStore: FileStore = {
   readBytes: async path =>
     toByteArray(await FileSystem.readFile(resolvePath(path), 'base64')),
 
+  readByteRange: async (path, byteOffset, byteCount) =>
+    toByteArray(
+      await FileSystem.read(resolvePath(path), byteCount, byteOffset, 'base64'),
+    ),
+
   writeText: async (path, text) =>
     FileSystem.writeFile(await preparePath(path), text, 'utf8'),
 

@@ -40,6 +40,12 @@ export function createBrowserFileStore(files: BlobFileSystem): FileStore {
     readText: async path => files.readFile(path).text(),
     readBytes: async path =>
       new Uint8Array(await files.readFile(path).arrayBuffer()),
+    async readByteRange(path, byteOffset, byteCount) {
+      const range = files
+        .readFile(path)
+        .slice(byteOffset, byteOffset + byteCount);
+      return new Uint8Array(await range.arrayBuffer());
+    },
     writeText: (path, text) => files.writeFile(path, new Blob([text])),
     appendBytes: (path, bytes) => files.appendChunk(path, createBlob(bytes)),
     overwriteBytes: (path, byteOffset, bytes) =>

@@ -34,6 +34,12 @@ export interface FileStore {
   getFreeByteCount(): Promise<number>;
   readText(path: string): Promise<string>;
   readBytes(path: string): Promise<Uint8Array>;
+  /** Returns fewer than `byteCount` bytes at the end of the file. `byteCount` must be positive. */
+  readByteRange(
+    path: string,
+    byteOffset: number,
+    byteCount: number,
+  ): Promise<Uint8Array>;
   writeText(path: string, text: string): Promise<void>;
   /** Creates the file if it is missing. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import styled from 'styled-components/native';
+import { formatTrackStatus } from '../../formatting/trackStatus';
+import { useTrack } from '../../hooks/library/useTracks';
+import { useTrackStatus } from '../../hooks/library/useTrackStatus';
+import { isJobActive, type Job } from '../../models/Job';
+import { Panel, Row } from '../../theme/layout';
+import { Button } from '../Button';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { TrackArt } from '../tracks/TrackArt';
+import { TrackFacts } from '../tracks/TrackFacts';
+import { STATUS_COLORS } from '../tracks/TrackStatusLine';
+import { CancelJobButton, FailedJobActions } from './JobActions';
+import { JobSteps } from './JobSteps';
+
+const ART_SIZE = 56;
+
+const IconFrame = styled.View`
+  width: ${ART_SIZE}px;
+  height: ${ART_SIZE}px;
+  align-items: center;
+  justify-content: center;
+  border-radius: ${({ theme }) => theme.radii.medium}px;
+  background-color: ${({ theme }) => theme.colors.surfaceElevated};
+`;
+
+const Details = styled.View`
+  flex: 1;
+  gap: 2px;
+`;
+
+function JobCardView({ job }: { job: Job }) {
+  const navigation = useNavigation();
+  const track = useTrack(job.trackId);
+  const status = useTrackStatus(track, job);
+  const title = track?.title ?? job.fileName ?? 'New track';
+  const facts = track ?? job.params;
+  const isFinished = status.state === 'idle';
+  const hasFailed = status.state === 'failed';
+
+  return (
+    <Panel role="group" aria-label={title} $padding={12} $gap={12}>
+      <Row $gap={12}>
+        <IconFrame>
+          {track ? (
+            <TrackArt trackId={track.id} size={ART_SIZE} />
+          ) : (
+            <Icon
+              name={job.type === 'separate' ? 'file-music-outline' : 'creation'}
+              size={28}
+              color="textSecondary"
+            />
+          )}
+        </IconFrame>
+        <Details>
+          <Text variant="heading" numberOfLines={2}>
+            {title}
+          </Text>
+          {facts && <TrackFacts facts={facts} />}
+          <Text
+            variant="caption"
+            color={STATUS_COLORS[status.state]}
+            role={hasFailed ? 'alert' : undefined}
+          >
+            {formatTrackStatus(status)}
+          </Text>
+        </Details>
+        {isFinished && track ? (
+          <Button
+            label="Open"
+            aria-label={`Open ${title}`}
+            onPress={() =>
+              navigation.navigate('TrackPrep', { trackId: track.id })
+            }
+          />
+        ) : (
+          isJobActive(job) && <CancelJobButton job={job} title={title} />
+        )}
+      </Row>
+      {job.prompt !== null && (
+        <Text variant="caption" color="textSecondary" numberOfLines={3}>
+          “{job.prompt}”
+        </Text>
+      )}
+      {hasFailed && <FailedJobActions job={job} />}
+      {!hasFailed && !isFinished && (
+        <JobSteps type={job.type} status={status} />
+      )}
+    </Panel>
+  );
+}
+
+/** An import or generation with its progress, its error, or a link to its track. */
+export const JobCard = memo(JobCardView);

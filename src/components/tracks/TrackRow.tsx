@@ -1,0 +1,148 @@
+import { memo } from 'react';
+import styled from 'styled-components/native';
+import type { TrackStatus } from '../../formatting/trackStatus';
+import { useTrackJob } from '../../hooks/library/useJobs';
+import { useTrackStatus } from '../../hooks/library/useTrackStatus';
+import { DECK_IDS } from '../../models/deck';
+import { isCatalogTrack, type Track } from '../../models/Track';
+import { Fill, Row } from '../../theme/layout';
+import { Icon } from '../Icon';
+import { Spinner } from '../Spinner';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { DeckBadge } from './DeckBadge';
+import { StemLevelBars } from './StemLevelBars';
+import { TrackArt } from './TrackArt';
+import { getFactLabels, TrackFacts } from './TrackFacts';
+import { TrackRowButton } from './TrackRowButton';
+import { TrackStatusLine } from './TrackStatusLine';
+
+const ART_SIZE = 56;
+const ACTIONS_HIT_SLOP = { left: 14 };
+
+const Frame = styled(Row)`
+  gap: 0px;
+  padding-right: 8px;
+`;
+
+const Content = styled(Touchable)`
+  flex: 1;
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
+  padding: 8px 0px 8px 8px;
+`;
+
+const ArtFrame = styled.View`
+  width: ${ART_SIZE}px;
+  height: ${ART_SIZE}px;
+  justify-content: center;
+  border-radius: ${({ theme }) => theme.radii.medium}px;
+  background-color: ${({ theme }) => theme.colors.surfaceElevated};
+`;
+
+const Title = styled(Text)`
+  flex-shrink: 1;
+`;
+
+const Footnote = styled.View`
+  min-height: 16px;
+  max-width: 220px;
+  margin-bottom: -2px;
+  justify-content: center;
+`;
+
+const ActionsButton = styled(Touchable)`
+  width: 30px;
+  align-self: stretch;
+  align-items: center;
+  justify-content: center;
+`;
+
+interface TrackRowProps {
+  track: Track;
+  /** Replaces the stem levels. */
+  note?: string;
+  /** True while a deck waits for this track's download. */
+  isPending: boolean;
+  onPress(track: Track): void;
+  onOpenActions?(track: Track): void;
+}
+
+function renderFootnote(track: Track, status: TrackStatus, note?: string) {
+  if (status.state !== 'idle') return <TrackStatusLine status={status} />;
+  if (note) {
+    return (
+      <Text variant="badge" color="accent">
+        {note}
+      </Text>
+    );
+  }
+  return track.stemLevels && <StemLevelBars levels={track.stemLevels} />;
+}
+
+function TrackRowView(props: TrackRowProps) {
+  const { track, note, isPending, onPress, onOpenActions } = props;
+  const job = useTrackJob(track.id);
+  const status = useTrackStatus(track, job);
+  const { title, artist } = track;
+  const label = [title, artist, ...getFactLabels(track), status.label, note];
+  const hasActions = track.status === 'ready' || !isCatalogTrack(track);
+  const openActions =
+    onOpenActions && hasActions ? () => onOpenActions(track) : undefined;
+
+  return (
+    <Frame>
+      <Content
+        aria-label={label.filter(Boolean).join(', ')}
+        aria-busy={isPending}
+        onPress={() => onPress(track)}
+        onLongPress={openActions}
+      >
+        <ArtFrame>
+          {isPending ? (
+            <Spinner />
+          ) : (
+            <TrackArt trackId={track.id} size={ART_SIZE} />
+          )}
+        </ArtFrame>
+        <Fill>
+          <Row $gap={5}>
+            <Title variant="heading" numberOfLines={1}>
+              {title}
+            </Title>
+            {track.locked && (
+              <Icon name="lock" size={16} color="textSecondary" />
+            )}
+            {track.downloadState === 'none' && !track.locked && (
+              <Icon name="cloud-outline" size={16} color="textSecondary" />
+            )}
+            {DECK_IDS.map(deckId => (
+              <DeckBadge key={deckId} deckId={deckId} trackId={track.id} />
+            ))}
+          </Row>
+          {track.source === 'imported' && artist !== null && (
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {artist}
+            </Text>
+          )}
+          <TrackFacts facts={track} />
+          <Footnote>{renderFootnote(track, status, note)}</Footnote>
+        </Fill>
+      </Content>
+      {openActions && (
+        <ActionsButton
+          aria-label={`More for ${title}`}
+          hitSlop={ACTIONS_HIT_SLOP}
+          onPress={openActions}
+        >
+          <Icon name="dots-vertical" size={20} color="textSecondary" />
+        </ActionsButton>
+      )}
+      <TrackRowButton track={track} job={job} />
+    </Frame>
+  );
+}
+
+/** Subscribes to its own progress, so the list does not render for it. */
+export const TrackRow = memo(TrackRowView);

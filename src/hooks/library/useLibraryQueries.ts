@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { useStore } from 'zustand';
+import { JOBS_QUERY_KEY } from '../../api/jobs';
+import { TRACKS_QUERY_KEY } from '../../api/tracks';
+import { useAccountServices } from '../../contexts/AccountServicesContext';
+import { isJobActive } from '../../models/Job';
+import {
+  getTrackGroup,
+  isTrackProcessing,
+  type TrackGroup,
+} from '../../models/Track';
+
+const JOB_POLL_INTERVAL_MS = 1000;
+const CATALOG_POLL_INTERVAL_MS = 2000;
+const RECONNECT_INTERVAL_MS = 5000;
+
+function useIsProcessing(group: TrackGroup): boolean {
+  return useStore(useAccountServices().library.trackStore, tracks =>
+    [...tracks.values()]
+      .filter(isTrackProcessing)
+      .some(track => getTrackGroup(track) === group),
+  );
+}
+
+/** The response goes into the local records, so the query holds only the state of the request. */
+function useRefreshQuery(
+  queryKey: readonly string[],
+  refreshRecords: () => Promise<void>,
+  pollIntervalMs: number | false,
+) {
+  return useQuery({
+    queryKey,
+    queryFn: () => refreshRecords().then(() => null),
+    // Without this list a caller that reads no property would render on every poll.
+    notifyOnChangeProps: ['status', 'isPaused'],
+    refetchInterval: ({ state }) =>
+      state.status === 'error' ? RECONNECT_INTERVAL_MS : pollIntervalMs,
+  });
+}
+
+/** Refreshes the track list, and polls it while the server renders the catalog. */
+export function useTracksQuery() {
+  const { refreshTracks } = useAccountServices().library;
+  const pollIntervalMs = useIsProcessing('catalog') && CATALOG_POLL_INTERVAL_MS;
+  return useRefreshQuery(TRACKS_QUERY_KEY, refreshTracks, pollIntervalMs);
+}
+
+/** Refreshes the job list, and polls it while one of the user's jobs is unfinished. */
+export function useJobsQuery() {
+  const { jobStore, refreshJobs } = useAccountServices().library;
+  const hasActiveJob = useStore(jobStore, jobs =>
+    [...jobs.values()].some(job => !job.isLocal && isJobActive(job)),
+  );
+  const pollIntervalMs =
+    (useIsProcessing('own') || hasActiveJob) && JOB_POLL_INTERVAL_MS;
+  return useRefreshQuery(JOBS_QUERY_KEY, refreshJobs, pollIntervalMs);
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Dialog } from '../../components/Dialog';
+import { JobCard } from '../../components/jobs/JobCard';
+import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { ERROR_MESSAGES } from '../../formatting/errorMessages';
+import { useJobs } from '../../hooks/library/useJobs';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { isJobActive, type Job } from '../../models/Job';
+import type { ScreenProps } from '../../navigation/routes';
+import { Column } from '../../theme/layout';
+import { ImportIntroduction } from './ImportIntroduction';
+import { SeparationUsage } from './SeparationUsage';
+import { useFileImport } from './useFileImport';
+
+/** Returns the imports that were unfinished when the screen opened, and those started since. */
+function useCurrentImports(): Job[] {
+  const jobs = useJobs().filter(job => job.type === 'separate');
+  const [earlierJobIds] = useState(
+    () => new Set(jobs.filter(job => job.status === 'done').map(job => job.id)),
+  );
+  return jobs.filter(job => !earlierJobIds.has(job.id));
+}
+
+export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
+  const jobs = useCurrentImports();
+  const isOnline = useIsOnline();
+  const { status, chooseFile } = useFileImport();
+
+  return (
+    <Screen
+      title="Import"
+      footer={
+        <Button
+          variant="primary"
+          icon="folder-music-outline"
+          label={jobs.length > 0 ? 'Choose another song' : 'Choose a song'}
+          isLoading={status === 'copying'}
+          disabled={!isOnline}
+          onPress={chooseFile}
+        />
+      }
+    >
+      {!isOnline && (
+        <Banner tone="offline" message={ERROR_MESSAGES.server_unreachable} />
+      )}
+      <SeparationUsage />
+      {jobs.length === 0 ? (
+        <ImportIntroduction />
+      ) : (
+        <Column>
+          {jobs.map(job => (
+            <JobCard key={job.id} job={job} />
+          ))}
+        </Column>
+      )}
+      {jobs.some(isJobActive) && (
+        <Text variant="caption" color="textSecondary" align="center">
+          Separating takes a few minutes. You can keep mixing, and the song will
+          be in My Tracks.
+        </Text>
+      )}
+      {status === 'denied' && (
+        <Dialog
+          title="No access to your files"
+          message="Splitwax reads only the song that you choose. Allow access to files in your phone’s settings, then try again."
+          onClose={navigation.goBack}
+        >
+          <Button variant="primary" label="OK" onPress={navigation.goBack} />
+        </Dialog>
+      )}
+    </Screen>
+  );
+}

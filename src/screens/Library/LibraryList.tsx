@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import {
+  TrackList,
+  type TrackSection,
+} from '../../components/tracks/TrackList';
+import { useToast } from '../../contexts/OverlayContext';
+import { ERROR_MESSAGES } from '../../formatting/errorMessages';
+import {
+  useDeckLoader,
+  type DeckAssignment,
+} from '../../hooks/library/useDeckLoader';
+import type { TrackFilter } from '../../hooks/library/useTrackFilter';
+import { DECK_IDS } from '../../models/deck';
+import { isCatalogTrack, type Track } from '../../models/Track';
+import { getLibrarySections, isPairSection } from './librarySections';
+import { LibraryShortcuts } from './LibraryShortcuts';
+import { LoadPairButton } from './LoadPairButton';
+import { TrackActionsDialog } from './TrackActionsDialog';
+
+interface LibraryListProps {
+  filter: TrackFilter;
+  emptyState: ReactElement;
+}
+
+export function LibraryList({ filter, emptyState }: LibraryListProps) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { loadDecks, pendingTrackIds } = useDeckLoader();
+  const [selectedTrack, setSelectedTrack] = useState<Track | null>(null);
+
+  async function openInConsole(assignments: DeckAssignment[]) {
+    if (await loadDecks(assignments)) navigation.navigate('Console');
+  }
+
+  function openTrack(track: Track) {
+    if (track.status === 'ready') {
+      navigation.navigate(track.locked ? 'Unlock' : 'TrackPrep', {
+        trackId: track.id,
+      });
+    } else if (isCatalogTrack(track) || track.status === 'uploading') {
+      showToast(ERROR_MESSAGES.track_not_ready);
+    } else {
+      navigation.navigate('Jobs');
+    }
+  }
+
+  function renderLoadPairButton(section: TrackSection) {
+    if (!isPairSection(section)) return null;
+    const assignments = DECK_IDS.map((deckId, index) => ({
+      deckId,
+      track: section.data[index],
+    }));
+    return (
+      <LoadPairButton
+        section={section}
+        isPending={section.data.every(({ id }) => pendingTrackIds.includes(id))}
+        onPress={() => openInConsole(assignments)}
+      />
+    );
+  }
+
+  const hasShortcuts = filter.group === 'own' && filter.appliedQuery === '';
+  return (
+    <>
+      <TrackList
+        key={filter.listKey}
+        sections={getLibrarySections(filter)}
+        pendingTrackIds={pendingTrackIds}
+        header={hasShortcuts ? <LibraryShortcuts /> : undefined}
+        emptyState={emptyState}
+        renderSectionAction={renderLoadPairButton}
+        onPressTrack={openTrack}
+        onOpenActions={setSelectedTrack}
+      />
+      {selectedTrack && (
+        <TrackActionsDialog
+          trackId={selectedTrack.id}
+          onLoad={assignment => openInConsole([assignment])}
+          onOpen={openTrack}
+          onClose={() => setSelectedTrack(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import styled from 'styled-components/native';
+import { Dialog } from '../../components/Dialog';
+import { ListRow } from '../../components/ListRow';
+import { formatDuration } from '../../formatting/values';
+import { useTrack } from '../../hooks/library/useTracks';
+import { getKeyName } from '../../models/camelot';
+import type { Track } from '../../models/Track';
+import { useTrackActions, type TrackActionHandlers } from './useTrackActions';
+
+/** Cancels the rows' own padding, which aligns their icons with the title. */
+const Actions = styled.View`
+  margin: -8px -12px -12px;
+`;
+
+function getSummary({ artist, durationMs, key }: Track): string | undefined {
+  const parts = [
+    artist,
+    durationMs && formatDuration(durationMs),
+    key && getKeyName(key),
+  ];
+  return parts.filter(Boolean).join(' · ') || undefined;
+}
+
+interface TrackActionsDialogProps extends TrackActionHandlers {
+  trackId: string;
+  onClose(): void;
+}
+
+export function TrackActionsDialog({
+  trackId,
+  onClose,
+  ...handlers
+}: TrackActionsDialogProps) {
+  const track = useTrack(trackId);
+  const getActions = useTrackActions(handlers);
+  if (!track) return null;
+  return (
+    <Dialog title={track.title} message={getSummary(track)} onClose={onClose}>
+      <Actions>
+        {getActions(track).map(({ onPress, ...action }) => (
+          <ListRow
+            key={action.title}
+            {...action}
+            onPress={() => {
+              onClose();
+              onPress();
+            }}
+          />
+        ))}
+      </Actions>
+    </Dialog>
+  );
+}
