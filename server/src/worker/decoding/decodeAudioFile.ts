@@ -1,3 +1,5 @@
+import { createReadStream, createWriteStream } from 'node:fs';
+import { pipeline } from 'node:stream/promises';
 import {
   concatenateStereoPcm,
   createStereoPcm,
@@ -5,6 +7,12 @@ import {
   type StereoPcm,
 } from '../pcm.js';
 import { streamDecoderOutput, type DecodeOptions } from './decoder.js';
+
+/** Raw interleaved stereo floats at 44.1 kHz. */
+export interface PcmFile {
+  path: string;
+  frameCount: number;
+}
 
 const PCM_OUTPUT = {
   // Without rematrix_maxval, a float downmix of 5.1 can exceed full scale by 7.7 dB.
@@ -23,14 +31,50 @@ const MAX_SAMPLE_MAGNITUDE = 16;
  * Decodes `path` to 44.1 kHz stereo, one second at a time, in constant memory.
  * Throws `InvalidInputError` if it is undecodable, empty or longer than 15 minutes.
  */
-export async function* streamAudioFile(
+export function streamAudioFile(
   path: string,
   options?: DecodeOptions,
+): AsyncGenerator<StereoPcm> {
+  return parsePcmStream(streamDecoderOutput(path, PCM_OUTPUT, options));
+}
+
+/** Decodes a short file into memory, at 21 MB per minute. */
+export async function decodeAudioFile(
+  path: string,
+  options?: DecodeOptions,
+): Promise<StereoPcm> {
+  const chunks: StereoPcm[] = [];
+  for await (const chunk of streamAudioFile(path, options)) chunks.push(chunk);
+  return concatenateStereoPcm(chunks);
+}
+
+/** Decodes an upload to `outputPath`, for a caller that reads it more than once. */
+export async function decodeToPcmFile(
+  path: string,
+  outputPath: string,
+): Promise<PcmFile> {
+  const output = createWriteStream(outputPath);
+  await pipeline(streamDecoderOutput(path, PCM_OUTPUT), output);
+  return {
+    path: outputPath,
+    frameCount: output.bytesWritten / BYTES_PER_FRAME,
+  };
+}
+
+export async function* streamPcmFile({
+  path,
+}: PcmFile): AsyncGenerator<StereoPcm> {
+  const highWaterMark = CHUNK_FRAME_COUNT * BYTES_PER_FRAME;
+  yield* parsePcmStream(createReadStream(path, { highWaterMark }));
+}
+
+async function* parsePcmStream(
+  byteStream: AsyncIterable<Uint8Array>,
 ): AsyncGenerator<StereoPcm> {
   const samples = new Float32Array(2 * CHUNK_FRAME_COUNT);
   const chunkBytes = new Uint8Array(samples.buffer);
   let byteCount = 0;
-  for await (let bytes of streamDecoderOutput(path, PCM_OUTPUT, options)) {
+  for await (let bytes of byteStream) {
     while (bytes.length > 0) {
       const copiedBytes = bytes.subarray(0, chunkBytes.length - byteCount);
       chunkBytes.set(copiedBytes, byteCount);
@@ -45,16 +89,6 @@ export async function* streamAudioFile(
   if (byteCount > 0) {
     yield deinterleaveSamples(samples, byteCount / BYTES_PER_FRAME);
   }
-}
-
-/** Decodes a short file into memory, at 21 MB per minute. */
-export async function decodeAudioFile(
-  path: string,
-  options?: DecodeOptions,
-): Promise<StereoPcm> {
-  const chunks: StereoPcm[] = [];
-  for await (const chunk of streamAudioFile(path, options)) chunks.push(chunk);
-  return concatenateStereoPcm(chunks);
 }
 
 function deinterleaveSamples(

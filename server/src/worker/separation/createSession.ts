@@ -1,0 +1,17 @@
+import { InferenceSession } from 'onnxruntime-node';
+
+/**
+ * Every session must come from here. ONNX Runtime applies the denormal setting to the calling
+ * thread only for the first session of a process, and attention is three times slower without it.
+ */
+export function createSession(
+  modelPath: string,
+  options: InferenceSession.SessionOptions,
+): Promise<InferenceSession> {
+  return InferenceSession.create(modelPath, {
+    extra: { session: { set_denormal_as_zero: '1' } },
+    // A memory pattern reserves a second copy of the intermediate tensors.
+    enableMemPattern: false,
+    ...options,
+  });
+}
