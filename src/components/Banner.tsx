@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-const TONES = {
+export const BANNER_TONES = {
   info: { icon: 'information-outline', color: 'accent' },
   success: { icon: 'check-circle-outline', color: 'melody' },
   offline: { icon: 'cloud-off-outline', color: 'warning' },
@@ -13,7 +13,7 @@ const TONES = {
   error: { icon: 'alert-circle-outline', color: 'error' },
 } satisfies Record<string, { icon: IconName; color: ColorName }>;
 
-export type BannerTone = keyof typeof TONES;
+export type BannerTone = keyof typeof BANNER_TONES;
 
 const Frame = styled(Row)`
   min-height: 48px;
@@ -33,7 +33,7 @@ export interface BannerProps {
 }
 
 export function Banner({ message, tone = 'info', action }: BannerProps) {
-  const { icon, color } = TONES[tone];
+  const { icon, color } = BANNER_TONES[tone];
   return (
     <Frame role="alert" aria-live="polite">
       <Icon name={icon} color={color} size={22} />

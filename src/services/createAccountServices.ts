@@ -72,8 +72,8 @@ export function createAccountServices(
     isDisposed = true;
     unsubscribeFromSession();
     stopPurchaseSync();
-    engine.dispose();
     library.dispose();
+    engine.dispose();
     queryClient.clear();
   }
 

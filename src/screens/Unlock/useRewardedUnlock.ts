@@ -2,9 +2,9 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { unlockTrack } from '../../api/account';
 import { ApiError, hasErrorCode } from '../../api/ApiError';
+import { TRACKS_QUERY_KEY } from '../../api/tracks';
 import { useAccountServices } from '../../contexts/AccountServicesContext';
 import { useAppServices } from '../../contexts/AppServicesContext';
-import { TRACKS_QUERY_KEY } from '../../hooks/library/useTracksQuery';
 
 export function useRewardedUnlock(trackId: string) {
   const { apiClient, platform } = useAppServices();
