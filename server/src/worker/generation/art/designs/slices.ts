@@ -1,0 +1,52 @@
+import type { Random } from '../../random.js';
+import type { Palette } from '../palettes.js';
+import {
+  CANVAS_SIZE,
+  CENTER,
+  defineGradient,
+  drawAt,
+  drawBackground,
+  drawCircle,
+  drawClipped,
+  drawGroup,
+  drawRect,
+  drawRepeated,
+  drawRotated,
+  type Point,
+} from '../svg.js';
+
+const DISC_RADIUS = 215;
+
+/** A record cut into strips that have slipped apart. */
+export function drawSlices(random: Random, palette: Palette): string[] {
+  const { dark, light, ramp, accent } = palette;
+  const [ground, vinylColor, grooveColor] = random.pickItem([
+    [dark, 'url(#ramp)', dark],
+    [light, 'url(#ramp)', light],
+    ['url(#ramp)', dark, ramp[1]],
+  ]);
+  const center: Point = [CENTER, CENTER];
+  const record = [
+    drawCircle(center, DISC_RADIUS, vinylColor),
+    drawGroup({ stroke: grooveColor, 'stroke-width': 2.5 }, [
+      drawRepeated(7, index => drawCircle(center, 100 + 16 * index, 'none')),
+    ]),
+    drawCircle(center, 84, dark),
+    drawCircle(center, 74, accent),
+    drawCircle(center, 11, dark),
+  ];
+  const stripCount = random.pickItem([5, 7, 9]);
+  const stripHeight = (2 * DISC_RADIUS) / stripCount;
+  const strips = drawRepeated(stripCount, index => {
+    const top = CENTER - DISC_RADIUS + index * stripHeight;
+    const isMiddle = 2 * index + 1 === stripCount;
+    const shift = isMiddle ? 0 : (-1) ** index * random.nextFloat(14, 52);
+    const strip = drawRect([0, top], [CANVAS_SIZE, stripHeight - 3], dark);
+    return drawClipped(`strip${index}`, strip, [drawAt([shift, 0], 0, record)]);
+  });
+  return [
+    defineGradient('ramp', [ramp[3], ramp[2], ramp[1]]),
+    drawBackground(ground),
+    drawRotated(random.pickItem([-45, -20, 0, 30, 90]), [strips]),
+  ];
+}
