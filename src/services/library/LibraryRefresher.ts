@@ -3,7 +3,11 @@ import type { Job as ServerJob } from '../../api/generated/types.gen';
 import { fetchJobs } from '../../api/jobs';
 import { fetchTrack, fetchTracks } from '../../api/tracks';
 import { convertServerJob } from '../../models/Job';
-import { isCatalogTrack, type Track } from '../../models/Track';
+import {
+  isCatalogTrack,
+  isTrackProcessing,
+  type Track,
+} from '../../models/Track';
 import { isTransientError } from './errors';
 import type { LibraryContext } from './LibraryContext';
 import { mergeTrack } from './mergeTrack';
@@ -13,7 +17,7 @@ import type { TrackEditor } from './TrackEditor';
 function isTrackOutdated(track: Track | undefined, job: ServerJob): boolean {
   switch (job.status) {
     case 'queued':
-      return track?.status !== 'separating' && track?.status !== 'rendering';
+      return track === undefined || !isTrackProcessing(track);
     case 'running':
       return true;
     case 'done':
@@ -23,9 +27,17 @@ function isTrackOutdated(track: Track | undefined, job: ServerJob): boolean {
   }
 }
 
+function hasChanged(snapshot: Track | undefined, track: Track | undefined) {
+  return (
+    snapshot !== undefined &&
+    (snapshot.syncState !== track?.syncState ||
+      snapshot.editedAt !== track.editedAt)
+  );
+}
+
 /**
  * Copies the server's state into the local records. A response can be older than a local change,
- * so a record that was added or removed during the request is left as it is.
+ * so a record that was added, edited or removed during the request is left as it is.
  */
 export class LibraryRefresher {
   constructor(
@@ -41,7 +53,7 @@ export class LibraryRefresher {
     tracks.saveRecords(
       serverTracks.flatMap((serverTrack, index) => {
         const localTrack = tracks.getRecord(serverTrack.id);
-        if (!localTrack && snapshot.has(serverTrack.id)) return [];
+        if (hasChanged(snapshot.get(serverTrack.id), localTrack)) return [];
         const catalogIndex = isCatalogTrack(serverTrack) ? index : undefined;
         return mergeTrack(serverTrack, localTrack, catalogIndex);
       }),
@@ -87,11 +99,11 @@ export class LibraryRefresher {
 
   private async refreshTrack(trackId: string): Promise<void> {
     const { apiClient, tracks } = this.context;
-    const wasKnown = tracks.getRecord(trackId) !== undefined;
+    const snapshot = tracks.getRecord(trackId);
     try {
       const serverTrack = await fetchTrack(apiClient, trackId);
       const localTrack = tracks.getRecord(trackId);
-      if (wasKnown && !localTrack) return;
+      if (hasChanged(snapshot, localTrack)) return;
       tracks.saveRecords([mergeTrack(serverTrack, localTrack)]);
     } catch (error) {
       if (!hasErrorCode(error, 'not_found')) throw error;

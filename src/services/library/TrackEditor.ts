@@ -7,7 +7,7 @@ import type { Track, TrackEdits } from '../../models/Track';
 import type { DownloadManager } from './DownloadManager';
 import { isTransientError } from './errors';
 import type { LibraryContext } from './LibraryContext';
-import { getEditedAtMs, mergeTrack } from './mergeTrack';
+import { mergeTrack } from './mergeTrack';
 import type { TrackFiles } from './TrackFiles';
 import { WorkQueue } from './WorkQueue';
 
@@ -37,7 +37,8 @@ export class TrackEditor {
     const track = this.context.tracks.getRecord(trackId);
     if (!track || track.syncState === 'deleted') return;
     // The edit must win over the one that it is based on, even if this phone's clock is behind.
-    const editedAtMs = Math.max(Date.now(), getEditedAtMs(track) + 1);
+    const baseEditMs = track.editedAt === null ? 0 : Date.parse(track.editedAt);
+    const editedAtMs = Math.max(Date.now(), baseEditMs + 1);
     const { marks = [], ...fields } = zTrackEdits.parse({
       ...track,
       ...edits,
@@ -95,10 +96,11 @@ export class TrackEditor {
     const edits = zTrackEdits.parse(track);
     const serverTrack = await saveTrackEdits(apiClient, track.id, edits);
     const localTrack = tracks.getRecord(track.id);
-    // An edit made during the request stays queued.
-    if (localTrack?.editedAt !== edits.editedAt) return;
+    // An edit or a deletion made during the request stays queued.
+    if (localTrack?.syncState !== 'edited') return;
+    if (localTrack.editedAt !== edits.editedAt) return;
     tracks.saveRecords([
-      mergeTrack(serverTrack, { ...localTrack, editedAt: null }),
+      mergeTrack(serverTrack, { ...localTrack, syncState: 'synced' }),
     ]);
   }
 }

@@ -57,12 +57,17 @@ export class TrackFiles implements StemPackageReader {
   }
 
   async downloadManifest(trackId: string, signal: AbortSignal) {
-    const stems = await fetchTrackStems(this.context.apiClient, trackId);
+    const { apiClient, fileStore } = this.context;
+    const stems = await fetchTrackStems(apiClient, trackId);
+    const path = this.getFilePath(trackId, MANIFEST_FILE_NAME);
+    const json = JSON.stringify(stems.manifest);
+    if (await fileStore.hasFile(path)) {
+      if ((await fileStore.readText(path)) === json) return stems;
+      // The existing segments were verified against another manifest.
+      await this.removePackage(trackId);
+    }
     throwIfAborted(signal);
-    await this.context.fileStore.writeText(
-      this.getFilePath(trackId, MANIFEST_FILE_NAME),
-      JSON.stringify(stems.manifest),
-    );
+    await fileStore.writeText(path, json);
     return stems;
   }
 

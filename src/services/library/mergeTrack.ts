@@ -7,10 +7,6 @@ import {
   type Track,
 } from '../../models/Track';
 
-export function getEditedAtMs({ editedAt }: Pick<Track, 'editedAt'>): number {
-  return editedAt === null ? 0 : Date.parse(editedAt);
-}
-
 /** A finished track of the user's comes from another phone, and is downloaded only on request. */
 function getInitialDownloadState(track: ServerTrack): DownloadState {
   return isCatalogTrack(track) || track.status !== 'ready' ? 'queued' : 'none';
@@ -35,18 +31,15 @@ function getEditableFields(track: ServerTrack | Track) {
   };
 }
 
-/** Returns the record that results from the server's version of a track. The later edit wins. */
+/** Returns the record for the server's version of a track. Unsent edits stay until the server has ruled on them. */
 export function mergeTrack(
   serverTrack: ServerTrack,
   localTrack: Track | undefined,
   catalogIndex = localTrack?.catalogIndex ?? NO_CATALOG_INDEX,
 ): Track {
-  const hasNewerEdits =
-    localTrack !== undefined &&
-    getEditedAtMs(localTrack) > getEditedAtMs(serverTrack);
-  const hasLocalChange = hasNewerEdits || localTrack?.syncState === 'deleted';
+  const hasUnsentEdits = localTrack?.syncState === 'edited';
   return {
-    ...getEditableFields(hasNewerEdits ? localTrack : serverTrack),
+    ...getEditableFields(hasUnsentEdits ? localTrack : serverTrack),
     id: serverTrack.id,
     source: serverTrack.source,
     status: serverTrack.status,
@@ -62,6 +55,6 @@ export function mergeTrack(
     catalogIndex,
     downloadState:
       localTrack?.downloadState ?? getInitialDownloadState(serverTrack),
-    syncState: hasLocalChange ? localTrack.syncState : 'synced',
+    syncState: localTrack?.syncState ?? 'synced',
   };
 }

@@ -3,62 +3,96 @@ import type { Track } from '../../models/Track';
 import { normalizeText } from './normalizeText';
 import { parseSearchQuery, type SearchQuery } from './parseSearchQuery';
 
-interface SearchEntry {
-  track: Track;
-  /** Normalized title, artist and genre. */
-  text: string;
-}
+export type SearchableTrack = Pick<
+  Track,
+  'title' | 'artist' | 'genre' | 'bpm' | 'key'
+>;
 
 /** The fraction of a word's characters that may be wrong. */
 const FUZZY_THRESHOLD = 0.34;
 /** A shorter word is within one error of almost any text. */
 const MIN_FUZZY_WORD_LENGTH = 4;
 
-function createEntry(track: Track): SearchEntry {
-  const text = [track.title, track.artist, track.genre].join(' ');
-  return { track, text: normalizeText(text) };
-}
+/** Records are immutable, so an entry is valid for as long as its key exists. */
+const searchTexts = new WeakMap<SearchableTrack, string>();
 
-function matchesFilters({ track, text }: SearchEntry, query: SearchQuery) {
-  const bpm = Math.round(track.bpm ?? NaN);
-  return (
-    query.keyTerms.every(
-      term => track.key === term.key || ` ${text} `.includes(` ${term.text} `),
-    ) &&
-    query.bpmRanges.every(({ min, max }) => bpm >= min && bpm <= max) &&
-    query.numbers.every(
-      digits => String(bpm).startsWith(digits) || text.includes(digits),
-    )
-  );
-}
-
-/** Returns the entries that contain `word`; if there are none, the near matches, best first. */
-function filterByWord(entries: SearchEntry[], word: string): SearchEntry[] {
-  const exactMatches = entries.filter(({ text }) => text.includes(word));
-  if (exactMatches.length > 0 || word.length < MIN_FUZZY_WORD_LENGTH) {
-    return exactMatches;
+/** Returns the normalized title, artist and genre, with a space on both sides of every word. */
+function getSearchText(track: SearchableTrack): string {
+  let text = searchTexts.get(track);
+  if (text === undefined) {
+    text = normalizeText(
+      ['', track.title, track.artist, track.genre, ''].join(' '),
+    );
+    searchTexts.set(track, text);
   }
-  const fuse = new Fuse(
-    entries.map(({ text }) => text),
-    {
-      isCaseSensitive: true,
-      ignoreLocation: true,
-      ignoreFieldNorm: true,
-      threshold: FUZZY_THRESHOLD,
-    },
-  );
-  return fuse.search(word).map(({ refIndex }) => entries[refIndex]);
+  return text;
 }
 
-/** Returns the tracks that match every term of `queryText`: words, tempos and keys. */
-export function searchTracks(
-  tracks: readonly Track[],
+function filterByTempoAndKey<Item extends SearchableTrack>(
+  tracks: readonly Item[],
+  { keyTerms, bpmRanges, numbers }: SearchQuery,
+): readonly Item[] {
+  if (keyTerms.length + bpmRanges.length + numbers.length === 0) return tracks;
+  return tracks.filter(track => {
+    const bpm = Math.round(track.bpm ?? NaN);
+    const text = getSearchText(track);
+    return (
+      keyTerms.every(
+        term => track.key === term.key || text.includes(` ${term.text} `),
+      ) &&
+      bpmRanges.every(({ min, max }) => bpm >= min && bpm <= max) &&
+      numbers.every(
+        digits => String(bpm).startsWith(digits) || text.includes(digits),
+      )
+    );
+  });
+}
+
+/** Compares `word` with each distinct word once, which is cheaper than with each track's whole text. */
+function filterBySimilarWord<Item extends SearchableTrack>(
+  tracks: readonly Item[],
+  word: string,
+): Item[] {
+  const wordsByTrack = tracks.map(track =>
+    getSearchText(track).trim().split(' '),
+  );
+  const minLength = word.length * (1 - FUZZY_THRESHOLD);
+  const vocabulary = [...new Set(wordsByTrack.flat())].filter(
+    ({ length }) => length >= minLength,
+  );
+  const fuse = new Fuse(vocabulary, {
+    isCaseSensitive: true,
+    ignoreLocation: true,
+    shouldSort: false,
+    threshold: FUZZY_THRESHOLD,
+  });
+  const similarWords = new Set(fuse.search(word).map(({ item }) => item));
+  return tracks.filter((_, index) =>
+    wordsByTrack[index].some(trackWord => similarWords.has(trackWord)),
+  );
+}
+
+/** Returns the tracks that contain `word`; if there are none, those with a similar word. */
+function filterByWord<Item extends SearchableTrack>(
+  tracks: readonly Item[],
+  word: string,
+): readonly Item[] {
+  const exactMatches = tracks.filter(track =>
+    getSearchText(track).includes(word),
+  );
+  return exactMatches.length > 0 || word.length < MIN_FUZZY_WORD_LENGTH
+    ? exactMatches
+    : filterBySimilarWord(tracks, word);
+}
+
+/** Returns the tracks that match every word, tempo and key in `queryText`, in their given order. */
+export function searchTracks<Item extends SearchableTrack>(
+  tracks: readonly Item[],
   queryText: string,
-): readonly Track[] {
-  if (queryText.trim() === '') return tracks;
+): readonly Item[] {
   const query = parseSearchQuery(queryText);
-  const entries = tracks
-    .map(createEntry)
-    .filter(entry => matchesFilters(entry, query));
-  return query.words.reduce(filterByWord, entries).map(({ track }) => track);
+  return query.words.reduce(
+    filterByWord<Item>,
+    filterByTempoAndKey(tracks, query),
+  );
 }

@@ -1,6 +1,6 @@
 import { zGenerationParams } from '../../api/generated/zod.gen';
 import { TEMPO_RANGE_PCT } from '../../audio/deck/DeckState';
-import { computeSyncRate } from '../../audio/sync/computeSyncRate';
+import { computeSyncRate } from '../../audio/deck/sync';
 import { areKeysCompatible } from '../../models/camelot';
 import type { PlayableTrack } from '../../models/PlayableTrack';
 import { isTrackReady, type ReadyTrack, type Track } from '../../models/Track';
