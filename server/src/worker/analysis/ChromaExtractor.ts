@@ -1,4 +1,3 @@
-import { Biquad } from '../dsp/Biquad.js';
 import { PowerSpectrogram } from '../dsp/PowerSpectrogram.js';
 import { SAMPLE_RATE } from '../pcm.js';
 import { FeatureSeries } from './FeatureSeries.js';
@@ -10,11 +9,10 @@ const BINS_PER_SEMITONE = 3;
 const CHROMA_SIZE = PITCH_CLASS_COUNT * BINS_PER_SEMITONE;
 const C0_HZ = 16.3516;
 
-const DECIMATION_FACTOR = 4;
-const DECIMATED_RATE = SAMPLE_RATE / DECIMATION_FACTOR;
+const INPUT_RATE = SAMPLE_RATE / 4;
 const FFT_SIZE = 2048;
 const HOP_LENGTH = 512;
-const BIN_WIDTH_HZ = DECIMATED_RATE / FFT_SIZE;
+const BIN_WIDTH_HZ = INPUT_RATE / FFT_SIZE;
 const MIN_FREQUENCY_HZ = 40;
 const MAX_FREQUENCY_HZ = 2000;
 const MIN_BIN = Math.round(MIN_FREQUENCY_HZ / BIN_WIDTH_HZ);
@@ -22,34 +20,21 @@ const MAX_BIN = Math.round(MAX_FREQUENCY_HZ / BIN_WIDTH_HZ);
 /** Keeps logarithms finite. */
 const MIN_POWER = 1e-12;
 
-/** Reduces mono audio to a pitch class profile of its spectral peaks, every 46 ms. */
+/** Reduces 11,025 Hz mono audio to a pitch class profile of its spectral peaks, every 46 ms. */
 export class ChromaExtractor {
   private readonly chroma = new FeatureSeries(
     CHROMA_SIZE,
-    DECIMATED_RATE / HOP_LENGTH,
+    INPUT_RATE / HOP_LENGTH,
   );
   private readonly profile = new Float32Array(CHROMA_SIZE);
-  private readonly antiAliasFilter = new Biquad('lowpass', MAX_FREQUENCY_HZ);
   private readonly spectrogram = new PowerSpectrogram(
     FFT_SIZE,
     HOP_LENGTH,
     powers => this.appendFrame(powers),
   );
-  private sampleCount = 0;
 
   write(samples: Float32Array): void {
-    const decimated = new Float32Array(
-      Math.ceil(samples.length / DECIMATION_FACTOR),
-    );
-    let decimatedCount = 0;
-    for (let index = 0; index < samples.length; index++) {
-      const sample = this.antiAliasFilter.processSample(samples[index]);
-      if ((this.sampleCount + index) % DECIMATION_FACTOR === 0) {
-        decimated[decimatedCount++] = sample;
-      }
-    }
-    this.sampleCount += samples.length;
-    this.spectrogram.write(decimated.subarray(0, decimatedCount));
+    this.spectrogram.write(samples);
   }
 
   /** Returns 12 pitch classes a frame, starting at C, in the track's own tuning. */

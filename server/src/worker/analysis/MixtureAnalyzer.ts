@@ -1,16 +1,17 @@
 import type { StereoPcm } from '../pcm.js';
 import type { TrackMetadata } from '../task.js';
-import { BandExtractor } from './BandExtractor.js';
+import { ALL_BANDS, BandExtractor } from './BandExtractor.js';
 import { BEATS_PER_BAR } from './bars.js';
 import { measureGridFit } from './beatPhase.js';
 import { ChromaExtractor } from './ChromaExtractor.js';
+import { Decimator } from './Decimator.js';
 import { findFirstDownbeatSec } from './downbeat.js';
 import { estimateKey } from './key.js';
 import { OnsetEnvelope } from './OnsetEnvelope.js';
 import { estimateTempo } from './tempo.js';
 
 const MIN_PULSE_CLARITY = 0.1;
-const MIN_GRID_FIT = 0.8;
+const MIN_GRID_FIT = 0.75;
 /** A downbeat that is measured this little before the first sample is on it. */
 const START_TOLERANCE_SEC = 0.006;
 
@@ -21,23 +22,22 @@ export type MixtureAnalysis = Pick<
 
 /** Finds a track's beat grid and key. Keeps only spectral features, about 1 MB a minute. */
 export class MixtureAnalyzer {
+  private readonly halfRateDecimator = new Decimator();
+  private readonly quarterRateDecimator = new Decimator();
   private readonly bandExtractor = new BandExtractor();
   private readonly chromaExtractor = new ChromaExtractor();
 
-  write([left, right]: StereoPcm): void {
-    const mono = new Float32Array(left.length);
-    for (let frame = 0; frame < mono.length; frame++) {
-      mono[frame] = (left[frame] + right[frame]) / 2;
-    }
-    this.bandExtractor.write(mono);
-    this.chromaExtractor.write(mono);
+  write(chunk: StereoPcm): void {
+    const samples = this.halfRateDecimator.process(downmixToMono(...chunk));
+    this.bandExtractor.write(samples);
+    this.chromaExtractor.write(this.quarterRateDecimator.process(samples));
   }
 
   finish(): MixtureAnalysis {
     const { bands } = this.bandExtractor;
     const chroma = this.chromaExtractor.finish();
-    const onsets = new OnsetEnvelope(bands);
-    const { bpm, pulseClarity } = estimateTempo(onsets);
+    const onsets = new OnsetEnvelope(bands, ALL_BANDS);
+    const { bpm, pulseClarity } = estimateTempo(bands, onsets);
     const beatSec = 60 / bpm;
     const downbeatSec = findFirstDownbeatSec(bands, chroma, beatSec);
     const maxOffsetSec = Math.min(
@@ -54,4 +54,12 @@ export class MixtureAnalyzer {
         measureGridFit(onsets, downbeatSec, beatSec) >= MIN_GRID_FIT,
     };
   }
+}
+
+function downmixToMono(left: Float32Array, right: Float32Array): Float32Array {
+  const mono = new Float32Array(left.length);
+  for (let frame = 0; frame < mono.length; frame++) {
+    mono[frame] = (left[frame] + right[frame]) / 2;
+  }
+  return mono;
 }

@@ -1,3 +1,4 @@
+import type { BandRange } from './BandExtractor.js';
 import type { FeatureSeries } from './FeatureSeries.js';
 import { divideOrZero, interpolateValue } from './statistics.js';
 
@@ -12,13 +13,12 @@ export class OnsetEnvelope {
   readonly frameRate: number;
   readonly durationSec: number;
 
-  /** Uses the lowest `bandCount` bands. */
-  constructor(bands: FeatureSeries, bandCount = bands.featureCount) {
+  constructor(bands: FeatureSeries, range: BandRange) {
     this.values = new Float32Array(bands.frameCount);
     this.frameRate = bands.frameRate;
     this.durationSec = bands.durationSec;
     for (let frame = FLUX_LAG_FRAMES; frame < bands.frameCount; frame++) {
-      this.values[frame] = computeFlux(bands, bandCount, frame);
+      this.values[frame] = computeFlux(bands, range, frame);
     }
   }
 
@@ -39,11 +39,11 @@ export class OnsetEnvelope {
 
 function computeFlux(
   bands: FeatureSeries,
-  bandCount: number,
+  range: BandRange,
   frame: number,
 ): number {
   let flux = 0;
-  for (let band = 0; band < bandCount; band++) {
+  for (let band = range.start; band < range.end; band++) {
     const previous = bands.getValue(frame - FLUX_LAG_FRAMES, band);
     flux += Math.max(0, bands.getValue(frame, band) - previous);
   }

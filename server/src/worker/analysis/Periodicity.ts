@@ -1,6 +1,9 @@
 import { getRealFft } from '../dsp/fft.js';
-import type { OnsetEnvelope } from './OnsetEnvelope.js';
-import { computeMean, divideOrZero, interpolateValue } from './statistics.js';
+import {
+  computeMovingAverage,
+  divideOrZero,
+  interpolateValue,
+} from './statistics.js';
 
 const DETREND_RADIUS_SEC = 0.25;
 /** Zero padding samples the spectrum densely enough to interpolate its peaks. */
@@ -9,21 +12,24 @@ const MIN_FFT_SIZE = 2 ** 16;
 
 /** The spectrum and the autocorrelation of a whole track's onset envelope. */
 export class Periodicity {
-  private readonly frameRate: number;
   private readonly magnitudes: Float32Array;
   private readonly autocorrelation: Float32Array;
 
-  constructor({ values, frameRate }: OnsetEnvelope) {
+  constructor(
+    values: Float32Array,
+    private readonly frameRate: number,
+  ) {
     const minSize = Math.max(MIN_FFT_SIZE, PADDING_FACTOR * values.length);
     const size = 2 ** Math.ceil(Math.log2(minSize));
     const fft = getRealFft(size);
-    const spectrum = new Float32Array(size);
-    spectrum.set(
-      subtractLocalMean(values, Math.round(DETREND_RADIUS_SEC * frameRate)),
+    const trend = computeMovingAverage(
+      values,
+      Math.round(DETREND_RADIUS_SEC * frameRate),
     );
+    const spectrum = new Float32Array(size);
+    spectrum.set(values.map((value, frame) => value - trend[frame]));
     fft.forward(spectrum, spectrum);
 
-    this.frameRate = frameRate;
     this.magnitudes = new Float32Array(size / 2);
     this.autocorrelation = new Float32Array(size);
     for (let bin = 1; bin < size / 2; bin++) {
@@ -47,14 +53,4 @@ export class Periodicity {
       this.autocorrelation[0],
     );
   }
-}
-
-function subtractLocalMean(values: Float32Array, radius: number): Float32Array {
-  return values.map(
-    (value, index) =>
-      value -
-      computeMean(
-        values.subarray(Math.max(0, index - radius), index + radius + 1),
-      ),
-  );
 }

@@ -15,11 +15,30 @@ export function computeMean(values: Vector): number {
   return divideOrZero(computeSum(values), values.length);
 }
 
+/** Returns the mean of the values within `radius` of each index. */
+export function computeMovingAverage(
+  values: Vector,
+  radius: number,
+): Float32Array {
+  const prefixSums = new Float64Array(values.length + 1);
+  for (let index = 0; index < values.length; index++) {
+    prefixSums[index + 1] = prefixSums[index] + values[index];
+  }
+  return new Float32Array(values.length).map((_, index) => {
+    const start = Math.max(0, index - radius);
+    const end = Math.min(values.length, index + radius + 1);
+    return (prefixSums[end] - prefixSums[start]) / (end - start);
+  });
+}
+
 /** Returns z-scores: zero mean and unit variance, or all zeros for a constant input. */
-export function standardizeValues(values: readonly number[]): number[] {
+export function standardizeValues(values: Vector): Float32Array {
   const mean = computeMean(values);
-  const variance = computeMean(values.map(value => (value - mean) ** 2));
-  return values.map(value => divideOrZero(value - mean, Math.sqrt(variance)));
+  const deviations = Float32Array.from(values).map(value => value - mean);
+  const variance = computeMean(deviations.map(deviation => deviation ** 2));
+  return deviations.map(deviation =>
+    divideOrZero(deviation, Math.sqrt(variance)),
+  );
 }
 
 /** Returns the Pearson correlation coefficient. */

@@ -1,3 +1,4 @@
+import type { FeatureSeries } from './FeatureSeries.js';
 import type { OnsetEnvelope } from './OnsetEnvelope.js';
 import { Periodicity } from './Periodicity.js';
 import {
@@ -6,11 +7,11 @@ import {
   createRange,
   findMaxBy,
 } from './statistics.js';
+import { isDoubleTempo } from './tempoOctave.js';
 
 /** The search covers one octave. Its limits avoid whole tempos, which would otherwise fall on either side by chance. */
 const MIN_SEARCH_BPM = 89.5;
 const MAX_SEARCH_BPM = 2 * MIN_SEARCH_BPM;
-const MIN_BPM = 69.5;
 const DEFAULT_BPM = 120;
 
 /** The periods of 4/4 time, from an eighth note to four bars. */
@@ -18,14 +19,11 @@ const METRICAL_LAGS_BEATS = [0.5, 1, 2, 4, 8, 16];
 /** Half, quarter, eighth and sixteenth notes. */
 const PULSES_PER_BEAT = [0.5, 1, 2, 4];
 
-/** Tempo differences, as the drift that they cause over the whole track. */
+/** Adjacent candidates drift this far apart over the whole track. */
 const SEARCH_STEP_BEATS = 1 / 16;
+const MAX_SEARCH_STEP_BPM = 0.1;
 const REFINEMENT_STEP_COUNT = 16;
 const MAX_ROUNDING_DRIFT_SEC = 0.015;
-
-const PREFERRED_BPM = 120;
-const PREFERENCE_WIDTH_OCTAVES = 0.55;
-const MIN_EIGHTH_NOTE_RATIO = 0.45;
 
 export interface Tempo {
   bpm: number;
@@ -33,13 +31,22 @@ export interface Tempo {
   pulseClarity: number;
 }
 
-/** Returns the constant tempo that fits the whole track best. */
-export function estimateTempo(onsets: OnsetEnvelope): Tempo {
+/**
+ * Returns the constant tempo that fits the whole track best. The autocorrelation also peaks at fractions of the
+ * tempo and the spectrum at its multiples, so the search maximizes their product.
+ */
+export function estimateTempo(
+  bands: FeatureSeries,
+  onsets: OnsetEnvelope,
+): Tempo {
   if (onsets.values.every(value => value === 0)) {
     return { bpm: DEFAULT_BPM, pulseClarity: 0 };
   }
-  const periodicity = new Periodicity(onsets);
-  const stepBpm = Math.min(0.1, (60 * SEARCH_STEP_BEATS) / onsets.durationSec);
+  const periodicity = new Periodicity(onsets.values, onsets.frameRate);
+  const stepBpm = Math.min(
+    MAX_SEARCH_STEP_BPM,
+    (60 * SEARCH_STEP_BEATS) / onsets.durationSec,
+  );
   const coarseBpm = findMaxBy(
     listTempos(MIN_SEARCH_BPM, MAX_SEARCH_BPM, stepBpm),
     candidate =>
@@ -54,7 +61,9 @@ export function estimateTempo(onsets: OnsetEnvelope): Tempo {
     ),
     candidate => computePulsePower(onsets, candidate),
   );
-  const bpm = isDoubleTempo(periodicity, fineBpm) ? fineBpm / 2 : fineBpm;
+  const bpm = isDoubleTempo(bands, periodicity, fineBpm)
+    ? fineBpm / 2
+    : fineBpm;
   return {
     bpm: roundTempo(bpm, onsets.durationSec),
     pulseClarity: computePulseClarity(periodicity, bpm),
@@ -103,26 +112,6 @@ function computePulsePower(
     power += state1 ** 2 + state2 ** 2 - coefficient * state1 * state2;
   }
   return power;
-}
-
-/**
- * A beat is normally divided into eighth notes, so a pulse with little between its onsets is itself the eighth
- * note. The further `bpm` is above the preferred tempo, the stronger its eighth notes must be.
- */
-function isDoubleTempo(periodicity: Periodicity, bpm: number): boolean {
-  if (bpm / 2 < MIN_BPM) return false;
-  const beatCorrelation = periodicity.getAutocorrelation(60 / bpm);
-  const eighthNoteCorrelation = periodicity.getAutocorrelation(30 / bpm);
-  return (
-    eighthNoteCorrelation * computePreference(bpm) <
-    MIN_EIGHTH_NOTE_RATIO * beatCorrelation * computePreference(bpm / 2)
-  );
-}
-
-/** A log-normal prior on the tempo at which listeners tap. */
-function computePreference(bpm: number): number {
-  const deviation = Math.log2(bpm / PREFERRED_BPM) / PREFERENCE_WIDTH_OCTAVES;
-  return Math.exp(-0.5 * deviation ** 2);
 }
 
 /** Most produced music has a whole tempo, so a whole number is returned when it gives practically the same grid. */
