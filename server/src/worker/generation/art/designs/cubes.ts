@@ -3,23 +3,24 @@ import type { Palette } from '../palettes.js';
 import {
   CENTER,
   drawBackground,
+  drawGroup,
   drawPolygon,
   drawRepeated,
   offsetPoint,
   type Point,
 } from '../svg.js';
 
-const STACK_RADIUS = 255;
+const STACK_RADIUS = 240;
 
 /** A large isometric cube with blocks carved from its nearest corner. */
 export function drawCubes(random: Random, palette: Palette): string[] {
   const { dark, light, ramp, accent } = palette;
   const [ground, ...faceColors] = random.pickItem([
-    [dark, ramp[3], ramp[1], ramp[0]],
+    [dark, light, ramp[2], ramp[1]],
     [light, ramp[2], ramp[1], dark],
     [ramp[2], light, ramp[1], dark],
   ]);
-  const blocksPerSide = random.nextInt(3, 4);
+  const blocksPerSide = random.nextInt(4, 5);
   const edge = STACK_RADIUS / blocksPerSide;
   const columns = pickColumnHeights(random, blocksPerSide).flatMap(
     (heights, row) =>
@@ -33,11 +34,18 @@ export function drawCubes(random: Random, palette: Palette): string[] {
           ? faceColors.with(0, accent)
           : faceColors;
         return drawRepeated(height, level =>
-          drawBlock(offsetPoint(base, (level + 1) * edge, -90), edge, colors),
+          drawBlock(offsetPoint(base, level * edge, -90), edge, colors),
         );
       }),
   );
-  return [drawBackground(ground), ...columns];
+  const echoes = drawRepeated(6, index =>
+    drawHexagon([CENTER, CENTER], STACK_RADIUS + 30 + 38 * index, ramp[1]),
+  );
+  return [
+    drawBackground(ground),
+    drawGroup({ 'fill-opacity': 0.09 }, [echoes]),
+    ...columns,
+  ];
 }
 
 /** Heights never increase towards the viewer, so every column's top stays visible. */
@@ -57,12 +65,22 @@ function pickColumnHeights(random: Random, blocksPerSide: number): number[][] {
   return heights;
 }
 
-/** The top, right and left faces meet at `corner`. Blocks are undersized, which leaves joints. */
+/** The top, right and left faces meet at `corner`. */
 function drawBlock(corner: Point, edge: number, faceColors: string[]): string {
   return drawRepeated(3, face => {
     const vertices = [210, 270, 330].map(angleDeg =>
-      offsetPoint(corner, 0.9 * edge, angleDeg + 120 * face),
+      offsetPoint(corner, edge, angleDeg + 120 * face),
     );
-    return drawPolygon([corner, ...vertices], faceColors[face]);
+    // The stroke covers the antialiased seams between blocks.
+    return drawGroup({ stroke: faceColors[face] }, [
+      drawPolygon([corner, ...vertices], faceColors[face]),
+    ]);
   });
+}
+
+function drawHexagon(center: Point, radius: number, color: string): string {
+  const vertices = [30, 90, 150, 210, 270, 330].map(angleDeg =>
+    offsetPoint(center, radius, angleDeg),
+  );
+  return drawPolygon(vertices, color);
 }

@@ -13,6 +13,7 @@ import {
 } from '../svg.js';
 
 const RAY_COUNT = 150;
+const FLARE_PATH = 'M-85,0 L-7,-7 0,-170 7,-7 110,0 7,7 0,170 -7,7Z';
 
 /** A total eclipse with a coloured corona and one bright bead on its rim. */
 export function drawEclipse(random: Random, palette: Palette): string[] {
@@ -41,9 +42,7 @@ export function drawEclipse(random: Random, palette: Palette): string[] {
       drawBlurred('rim', 7, [drawCircle([7, 0], radius + 7, light)]),
       drawCircle([0, 0], radius, dark),
       drawBlurred('flare', 14, [drawCircle(bead, 34, light)]),
-      drawAt(bead, 0, [
-        fillPath('M-90,0 Q0,0 0,-130 Q0,0 90,0 Q0,0 0,130 Q0,0 -90,0Z', light),
-      ]),
+      drawAt(bead, 0, [fillPath(FLARE_PATH, light)]),
     ]),
   ];
 }

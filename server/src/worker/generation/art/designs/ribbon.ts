@@ -18,7 +18,7 @@ const ROUTES: ((offset: number) => string[])[] = [
   ],
   offset => [
     `M${120 - offset},800 V300 ${formatArc(180 + offset, 1, [2, 0])} v90 ${formatArc(95 + offset, 1, [-2, 0])} v-1`,
-    `M${290 + offset},390 V-200`,
+    `M${290 - offset},390 V-200`,
   ],
 ];
 

@@ -15,23 +15,23 @@ import {
   type Point,
 } from '../svg.js';
 
-const DISC_RADIUS = 215;
+const DISC_RADIUS = 245;
 
 /** A record cut into strips that have slipped apart. */
 export function drawSlices(random: Random, palette: Palette): string[] {
   const { dark, light, ramp, accent } = palette;
   const [ground, vinylColor, grooveColor] = random.pickItem([
     [dark, 'url(#ramp)', dark],
-    [light, 'url(#ramp)', light],
+    [ramp[2], dark, ramp[1]],
     ['url(#ramp)', dark, ramp[1]],
   ]);
   const center: Point = [CENTER, CENTER];
   const record = [
     drawCircle(center, DISC_RADIUS, vinylColor),
     drawGroup({ stroke: grooveColor, 'stroke-width': 2.5 }, [
-      drawRepeated(7, index => drawCircle(center, 100 + 16 * index, 'none')),
+      drawRepeated(9, index => drawCircle(center, 100 + 16 * index, 'none')),
     ]),
-    drawCircle(center, 84, dark),
+    drawCircle(center, 82, light),
     drawCircle(center, 74, accent),
     drawCircle(center, 11, dark),
   ];
@@ -40,7 +40,7 @@ export function drawSlices(random: Random, palette: Palette): string[] {
   const strips = drawRepeated(stripCount, index => {
     const top = CENTER - DISC_RADIUS + index * stripHeight;
     const isMiddle = 2 * index + 1 === stripCount;
-    const shift = isMiddle ? 0 : (-1) ** index * random.nextFloat(14, 52);
+    const shift = isMiddle ? 0 : (-1) ** index * random.nextFloat(10, 38);
     const strip = drawRect([0, top], [CANVAS_SIZE, stripHeight - 3], dark);
     return drawClipped(`strip${index}`, strip, [drawAt([shift, 0], 0, record)]);
   });

@@ -43,7 +43,7 @@ export function drawTiles(random: Random, palette: Palette): string[] {
     return drawAt(center, 90 * random.nextInt(0, 3), [
       drawGroup({ transform: `scale(${tileSize / 2})` }, [
         drawRect([-1, -1], [2, 2], groundColor),
-        fillPath(shapes[index % (shapes.length - 1)], shapeColor),
+        fillPath(shapes[(index + row) % shapes.length], shapeColor),
       ]),
     ]);
   });
