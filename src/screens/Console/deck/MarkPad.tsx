@@ -1,0 +1,65 @@
+import { StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { useAccountServices } from '../../../contexts/AccountServicesContext';
+import { useDeckState, useIsDeckReady } from '../../../hooks/audio/useEngine';
+import { Blink } from '../controls/Blink';
+import { Pad } from '../controls/Pad';
+import { getDeckColor, type DeckProps } from '../deckStyles';
+
+const PENDING_BLINK_PERIOD_MS = 340;
+
+/** Triggers a mark, or adds one at the playhead if the slot is empty. The first mark, where MIX starts, is outlined. */
+export function MarkPad({
+  deckId,
+  markIndex,
+}: DeckProps & { markIndex: number }) {
+  const { colors } = useTheme();
+  const { engine, library } = useAccountServices();
+  const deck = engine.decks[deckId];
+  const isReady = useIsDeckReady(deckId);
+  const track = useDeckState(deckId, state => state.track);
+  const mark = track?.marks[markIndex];
+  const isPending = useDeckState(
+    deckId,
+    state => state.pendingMarkId === mark?.id,
+  );
+  const color = getDeckColor(deckId);
+
+  if (!mark) {
+    return (
+      <Pad
+        label={`Deck ${deckId} add mark`}
+        icon="plus"
+        iconSize={16}
+        contentColor="textSecondary"
+        isDisabled={!isReady}
+        onPress={() =>
+          track && library.editor.addMark(track.id, deck.getPositionMs())
+        }
+      />
+    );
+  }
+
+  return (
+    <Pad
+      label={`Deck ${deckId} mark ${mark.name}${isPending ? ', waiting for the beat' : ''}`}
+      text={mark.name}
+      textVariant="name"
+      color={color}
+      variant={markIndex === 0 || isPending ? 'outlined' : 'neutral'}
+      pressedVariant="filled"
+      isDisabled={!isReady}
+      onPress={() => deck.triggerMark(mark.id)}
+    >
+      {isPending && (
+        <Blink
+          periodMs={PENDING_BLINK_PERIOD_MS}
+          style={[
+            StyleSheet.absoluteFill,
+            { backgroundColor: `${colors[color]}70` },
+          ]}
+        />
+      )}
+    </Pad>
+  );
+}

@@ -1,0 +1,25 @@
+/** Formats with a plus or a minus sign, except for a value that rounds to zero. */
+export function formatSigned(value: number, fractionDigitCount = 0): string {
+  const magnitude = Math.abs(value).toFixed(fractionDigitCount);
+  if (Number(magnitude) === 0) return magnitude;
+  return `${value > 0 ? '+' : '−'}${magnitude}`;
+}
+
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}
+
+export function formatTempo(tempoPct: number): string {
+  return `${formatSigned(tempoPct, 1)}%`;
+}
+
+export function formatFilterPosition(position: number): string {
+  if (position === 0) return 'Off';
+  return `${position < 0 ? 'Low' : 'High'} pass ${formatPercent(Math.abs(position))}`;
+}
+
+export function formatCrossfaderPosition(position: number): string {
+  const distance = Math.round(Math.abs(position) * 20) / 20;
+  if (distance === 0) return 'Centre';
+  return `${formatPercent(distance)} towards ${position < 0 ? 'A' : 'B'}`;
+}

@@ -1,0 +1,59 @@
+import { Pressable, StyleSheet } from 'react-native';
+import styled from 'styled-components/native';
+import { useStore } from 'zustand';
+import { Panel } from '../../../theme/layout';
+import { useConsole } from '../ConsoleContext';
+import { ConsoleMenu } from './ConsoleMenu';
+import { KeyControls } from './KeyControls';
+
+/** The horizontal distance from the screen's centre to the button that opens each popover. */
+const ANCHOR_OFFSETS = { A: -116, menu: 72, B: 116 };
+
+const Overlay = styled.View`
+  align-items: center;
+`;
+
+const Backdrop = styled(Pressable)`
+  background-color: ${({ theme }) => theme.colors.background};
+  opacity: 0.45;
+`;
+
+const Card = styled(Panel)`
+  width: 300px;
+  border-width: 1px;
+  border-color: ${({ theme }) => theme.colors.border};
+`;
+
+export function HeaderPopover() {
+  const { layout, store } = useConsole();
+  const openPopover = useStore(store, state => state.openPopover);
+  if (openPopover === null) return null;
+
+  function closePopover() {
+    store.setState({ openPopover: null });
+  }
+
+  return (
+    <Overlay
+      style={StyleSheet.absoluteFill}
+      aria-modal
+      onAccessibilityEscape={closePopover}
+    >
+      <Backdrop
+        role="button"
+        aria-label="Close"
+        style={StyleSheet.absoluteFill}
+        onPress={closePopover}
+      />
+      <Card
+        style={{ top: layout.headerHeight, left: ANCHOR_OFFSETS[openPopover] }}
+      >
+        {openPopover === 'menu' ? (
+          <ConsoleMenu onClose={closePopover} />
+        ) : (
+          <KeyControls deckId={openPopover} />
+        )}
+      </Card>
+    </Overlay>
+  );
+}
