@@ -40,6 +40,8 @@ export interface AudioGraph {
   createConstantSource(offset: number): ConstantSource;
   createQueueSource(): QueueSource;
 
+  /** Sums its inputs, at least one of which must be stereo, for a fraction of a gain node's cost. */
+  createBus(): GraphNode;
   createGain(gain?: number): GainNode;
   createFilter(options: FilterOptions): FilterNode;
   createDelay(maxDelaySec: number): DelayNode;

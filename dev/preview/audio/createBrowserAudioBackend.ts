@@ -38,6 +38,7 @@ function createBrowserAudioGraph(
     createConstantSource: offset => new ConstantSourceNode(context, { offset }),
     createQueueSource: () => new BrowserQueueSource(context),
 
+    createBus: () => new GainNode(context, EXPLICIT_STEREO),
     createGain: (gain = 1) =>
       new GainNode(context, { ...EXPLICIT_STEREO, gain }),
     createFilter(options) {
@@ -94,6 +95,8 @@ function captureChunks(
 
 export async function createBrowserAudioBackend(): Promise<BrowserAudioBackend> {
   const context = new AudioContext({ sampleRate: SAMPLE_RATE });
+  // Otherwise each source that starts before the first gesture logs an autoplay warning.
+  await context.suspend();
   await context.audioWorklet.addModule(queueSourceProcessorUrl);
   await context.audioWorklet.addModule(tapProcessorUrl);
   // A browser starts audio only after a gesture: the press of a mouse or key, or the end of a touch.

@@ -12,7 +12,7 @@ export class ControlLoop {
   private source: BufferSource | null = null;
 
   constructor(private readonly graph: AudioGraph) {
-    this.output = graph.createGain();
+    this.output = graph.createBus();
     graph.keepAlive(this.output);
   }
 

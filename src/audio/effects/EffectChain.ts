@@ -34,7 +34,7 @@ export class EffectChain {
   private readonly slots = new Map<EffectName, EffectSlot>();
 
   constructor(graph: AudioGraph, output: GraphNode) {
-    this.input = graph.createGain();
+    this.input = graph.createBus();
     let signal = this.input;
     for (const [name, createEffect] of EFFECT_FACTORIES) {
       const slot = new EffectSlot(graph, signal, createEffect);

@@ -26,7 +26,7 @@ export class EffectSlot {
     input: GraphNode,
     private readonly createEffect: EffectFactory,
   ) {
-    this.output = input.connect(graph.createGain());
+    this.output = input.connect(graph.createBus());
     this.send = new SmoothedGain(graph, 0);
     input.connect(this.send.node);
   }

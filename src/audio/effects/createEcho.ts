@@ -41,7 +41,7 @@ function scheduleMute(
 /** Dotted-eighth repeats from delays in series, because a feedback cycle is silent on the phone. */
 export function createEcho(graph: AudioGraph, input: GraphNode): Effect {
   const inputGain = graph.createGain();
-  const output = graph.createGain();
+  const output = graph.createBus();
   const stages = Array.from({ length: REPEAT_COUNT }, () => ({
     delay: graph.createDelay(DELAY_CAPACITY_SEC),
     decay: graph.createGain(REPEAT_GAIN),

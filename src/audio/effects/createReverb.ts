@@ -8,11 +8,14 @@ import {
 } from '../graph/time';
 import type { Effect } from './Effect';
 
-// Primes that nearly double, so the 4,096 sums of their subsets cover 1.7 s evenly.
+// Primes that nearly halve, so the 4,096 sums of their subsets cover 1.7 s evenly.
+// The two outputs are uncorrelated only if the last stages are lossless.
 const STAGE_DELAYS_FRAMES = [
-  29, 59, 109, 211, 409, 787, 1511, 2903, 5569, 10_691, 20_533, 39_419,
+  39_419, 20_533, 10_691, 5569, 2903, 1511, 787, 409, 211, 109, 59, 29,
 ];
 const DECAY_DB_PER_SEC = 24;
+// Shorter stages would lose under 1.5 dB, which is not worth a gain node each.
+const MAX_LOSSLESS_DELAY_FRAMES = 3000;
 const LOW_CUT_HZ = 200;
 const HIGH_CUT_HZ = 7000;
 const WET_GAIN = 0.7;
@@ -21,6 +24,7 @@ const WET_GAIN = 0.7;
 type SignalPair = [sum: GraphNode[], difference: GraphNode[]];
 
 function computeDecayGain(delayFrames: number): number {
+  if (delayFrames <= MAX_LOSSLESS_DELAY_FRAMES) return 1;
   return convertDbToGain((-DECAY_DB_PER_SEC * delayFrames) / SAMPLE_RATE);
 }
 
@@ -40,18 +44,17 @@ function addStage(
   );
   delay.delayTime.value = convertFramesToDelayTime(delayFrames);
   connectAll(second, delay);
-  const direct = connectAll(first, graph.createGain());
+  const direct = connectAll(first, graph.createBus());
   const gain = computeDecayGain(delayFrames);
   return [
-    [direct, delay.connect(graph.createGain(gain))],
+    [direct, gain === 1 ? delay : delay.connect(graph.createGain(gain))],
     [direct, delay.connect(graph.createGain(-gain))],
   ];
 }
 
 /**
- * A feed-forward lattice in which each stage doubles the echo count. Its two outputs are a Golay
- * complementary pair, which makes an uncorrelated left and right. On the phone a feedback cycle is
- * silent, and a convolver makes the audio thread wait for other threads.
+ * A feed-forward lattice in which each stage doubles the echo count. Its two outputs are left and right.
+ * On the phone a feedback cycle is silent, and a convolver makes the audio thread wait for other threads.
  */
 export function createReverb(graph: AudioGraph, input: GraphNode): Effect {
   const Q = BUTTERWORTH_Q_DB;
@@ -71,7 +74,7 @@ export function createReverb(graph: AudioGraph, input: GraphNode): Effect {
   // A hard pan adds both channels, which doubles the gain.
   const output = graph.createGain(WET_GAIN / (2 * latticeGain));
   const [left, right] = signals.map(nodes =>
-    connectAll(nodes, graph.createGain()),
+    connectAll(nodes, graph.createBus()),
   );
   left.connect(graph.createPanner(-1)).connect(output);
   right.connect(graph.createPanner(1)).connect(output);

@@ -29,7 +29,7 @@ export class BipolarFilter {
     private readonly graph: AudioGraph,
     input: GraphNode,
   ) {
-    this.output = graph.createGain();
+    this.output = graph.createBus();
     this.bypass = new SmoothedGain(graph, 1);
     input.connect(this.bypass.node).connect(this.output);
     this.branches = SWEEPS.map(({ type, direction, openHz, closedHz }) => {

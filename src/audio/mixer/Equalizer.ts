@@ -21,7 +21,7 @@ export class Equalizer {
   private readonly bands: Record<EqBand, SmoothedGain>;
 
   constructor(graph: AudioGraph, input: GraphNode) {
-    this.output = graph.createGain();
+    this.output = graph.createBus();
     this.bypass = new SmoothedGain(graph, 1);
     this.bands = {
       low: new SmoothedGain(graph, 0),

@@ -51,7 +51,7 @@ export class Mixer {
     this.masterInput = this.masterGain.node;
     this.masterOutput = addSoftClipper(backend, this.masterInput)
       .connect(this.masterMeter.node)
-      .connect(backend.createGain());
+      .connect(backend.createBus());
 
     const cueBus = backend.createGain(HEADROOM_GAIN);
     this.previewInput = backend.createGain(HEADROOM_GAIN);

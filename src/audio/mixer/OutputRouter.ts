@@ -26,7 +26,7 @@ export class OutputRouter {
     preview.connect(this.stereoOutput.node);
     this.stereoOutput.node.connect(graph.destination);
 
-    const headphones = graph.createGain();
+    const headphones = graph.createBus();
     cue.connect(headphones);
     preview.connect(headphones);
     this.splitOutput = new SmoothedGain(graph, 0);

@@ -12,6 +12,11 @@ const CHUNK_HEADER_BYTES = 8;
 const FORMAT_CHUNK_BYTES = 16;
 const PCM_FORMAT_TAG = 1;
 
+export function countWavFrames(fileByteCount: number): number {
+  const dataBytes = Math.max(0, fileByteCount - WAV_HEADER_BYTES);
+  return Math.floor(dataBytes / WAV_FRAME_BYTES);
+}
+
 export function createWavHeader(frameCount: number): Uint8Array {
   const header = new Uint8Array(WAV_HEADER_BYTES);
   const view = new DataView(header.buffer);

@@ -32,6 +32,8 @@ export function createNativeAudioGraph(context: AudioContext): AudioGraph {
     createConstantSource: offset => new ConstantSourceNode(context, { offset }),
     createQueueSource: () => context.createBufferQueueSource(),
 
+    // A shaper without a curve passes audio through, and has no parameter to evaluate per frame.
+    createBus: () => context.createWaveShaper(),
     createGain: (gain = 1) =>
       new GainNode(context, { ...EXPLICIT_STEREO, gain }),
     createFilter: options =>
