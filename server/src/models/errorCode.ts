@@ -36,11 +36,11 @@ export const errorCodeSchema = z
 
 export type ErrorCode = z.infer<typeof errorCodeSchema>;
 
-/** Returns true for the system errors of a full disk or an exhausted disk quota. */
+/** Returns true for the system errors of a full disk, a disk quota or a file size limit. */
 export function isStorageFullError(error: unknown): boolean {
   return (
     error instanceof Error &&
     'code' in error &&
-    ['ENOSPC', 'EDQUOT', 'SQLITE_FULL'].includes(String(error.code))
+    ['ENOSPC', 'EDQUOT', 'EFBIG', 'SQLITE_FULL'].includes(String(error.code))
   );
 }

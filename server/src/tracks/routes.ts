@@ -3,6 +3,7 @@ import {
   idempotencyHeadersSchema,
   type RouteDefinitions,
 } from '../http/routeDefinition.js';
+import { manifestSchema } from '../models/manifest.js';
 import {
   trackEditsSchema,
   trackIdSchema,
@@ -83,7 +84,9 @@ export const trackRoutes = {
     method: 'get',
     path: '/tracks/:trackId/stems/:fileName',
     summary: 'Download a segment or the peaks file that the manifest lists',
-    params: trackParamsSchema.extend({ fileName: z.string() }),
+    params: trackParamsSchema.extend({
+      fileName: manifestSchema.shape.peaks.shape.fileName,
+    }),
     status: 200,
     response: 'file',
     errorCodes: ['track_locked', 'not_found', 'track_not_ready'],

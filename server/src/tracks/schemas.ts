@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { CAMELOT_KEYS } from '../models/camelot.js';
 import { manifestSchema } from '../models/manifest.js';
 import { mapStems } from '../models/stems.js';
+import { MAX_TEXT_LENGTH } from '../models/trackText.js';
 
 export const MAX_UPLOAD_BYTE_COUNT = 2 ** 30;
-export const MAX_TITLE_LENGTH = 200;
 export const TRACK_SOURCES = [
   'factory',
   'curated',
@@ -19,7 +19,8 @@ export const TRACK_STATUSES = [
   'failed',
 ] as const;
 
-const MAX_POSITION_MS = 15 * 60_000;
+/** Fifteen minutes, and a second for encoder padding. */
+const MAX_POSITION_MS = 901_000;
 
 export const camelotKeySchema = z.enum(CAMELOT_KEYS).meta({ id: 'CamelotKey' });
 
@@ -46,7 +47,7 @@ export const trackEditsSchema = z
       .string()
       .trim()
       .min(1)
-      .max(MAX_TITLE_LENGTH)
+      .max(MAX_TEXT_LENGTH)
       .meta({ id: 'TrackTitle' })
       .optional(),
     bpm: z.number().min(20).max(400).meta({ id: 'TrackBpm' }).optional(),

@@ -1,0 +1,30 @@
+import { fileURLToPath } from 'node:url';
+import Sqlite from 'better-sqlite3';
+import {
+  type BetterSQLite3Database,
+  drizzle,
+} from 'drizzle-orm/better-sqlite3';
+import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+
+/**
+ * One synchronous connection: every statement in a `transaction` callback belongs to that
+ * transaction, and no other request runs between two statements without an `await`.
+ */
+export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(
+  new URL('../../migrations', import.meta.url),
+);
+
+export function openDatabase(databasePath: string): Database {
+  const client = new Sqlite(databasePath);
+  client.pragma('journal_mode = WAL');
+  // An acknowledged purchase must survive a power failure.
+  client.pragma('synchronous = FULL');
+  const database = drizzle({ client, casing: 'snake_case' });
+  // A migration that rebuilds a table drops it, which would cascade to the rows that reference it.
+  client.pragma('foreign_keys = OFF');
+  migrate(database, { migrationsFolder: MIGRATIONS_DIRECTORY });
+  client.pragma('foreign_keys = ON');
+  return database;
+}

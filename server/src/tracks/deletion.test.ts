@@ -1,0 +1,86 @@
+import { writeFile } from 'node:fs/promises';
+import { expect, it } from 'vitest';
+import { createClient, matchError } from '../../test/support/ApiClient.js';
+import { listMediaEntries } from '../../test/support/files.js';
+import {
+  CURATED_PRESETS,
+  startTestServer,
+} from '../../test/support/testServer.js';
+
+it('removes a finished track with its job and files, without a refund', async () => {
+  const server = await startTestServer();
+  const client = await createClient(server, { credits: 10 });
+
+  for (const job of [
+    await client.createGenerationJob(),
+    await client.createSeparationJob(),
+  ]) {
+    await client.waitForJob(job, { status: 'done' });
+    await client.delete(`/tracks/${job.trackId}`);
+  }
+
+  expect(await client.listJobs()).toEqual([]);
+  expect(listMediaEntries(server)).toEqual([]);
+  expect(await client.getMe()).toMatchObject({
+    credits: 0,
+    freeSeparationsUsed: 1,
+  });
+});
+
+it('refunds the queued and running jobs of deleted tracks once', async () => {
+  const server = await startTestServer();
+  const client = await createClient(server, { credits: 20 });
+  server.dispatcher.holdNextJob(client.userId);
+  const runningJob = await client.createGenerationJob();
+  const queuedJob = await client.createGenerationJob();
+  await client.waitForJob(runningJob, { progress: 0.5 });
+
+  await client.delete(`/tracks/${queuedJob.trackId}`);
+  await client.delete(`/tracks/${runningJob.trackId}`);
+
+  expect(await client.listLedgerDeltas()).toEqual([10, 10, -10, -10, 10, 10]);
+  expect(listMediaEntries(server)).toEqual([]);
+});
+
+it('refuses to delete a catalog track', async () => {
+  const client = await createClient(
+    await startTestServer({ catalogPresets: CURATED_PRESETS }),
+  );
+
+  expect(
+    await client.request('DELETE', `/tracks/${CURATED_PRESETS[0].id}`),
+  ).toEqual(matchError(404, 'not_found'));
+  expect(await client.listTracks()).toHaveLength(2);
+});
+
+it("keeps other users' tracks when an account is deleted", async () => {
+  const server = await startTestServer();
+  const otherUser = await createClient(server);
+  const track = await otherUser.uploadTrack();
+
+  await (await createClient(server)).delete('/me');
+
+  expect(await otherUser.listTracks()).toEqual([track]);
+  expect(listMediaEntries(server)).toEqual([`uploads/${track.id}`]);
+});
+
+it('removes orphaned files at startup and keeps the others', async () => {
+  const server = await startTestServer();
+  const client = await createClient(server, { credits: 10 });
+  const upload = await client.uploadTrack();
+  const { trackId } = await client.waitForJob(
+    await client.createGenerationJob(),
+    { status: 'done' },
+  );
+  for (const subdirectory of ['art', 'packages', 'tmp', 'uploads']) {
+    await writeFile(server.context.media.getPath(subdirectory, 'orphan'), '');
+  }
+
+  await server.restart();
+
+  expect(listMediaEntries(server)).toEqual([
+    `art/${trackId}.jpg`,
+    `packages/${trackId}`,
+    `uploads/${upload.id}`,
+  ]);
+});

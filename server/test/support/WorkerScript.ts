@@ -1,0 +1,49 @@
+import { fork } from 'node:child_process';
+import {
+  appendFileSync,
+  readFileSync,
+  renameSync,
+  writeFileSync,
+} from 'node:fs';
+import path from 'node:path';
+import { LocalDispatcher } from '../../src/jobs/dispatch/LocalDispatcher.js';
+
+/** Files through which a test tells worker processes how to fail, and learns which ones did. */
+export class WorkerScript {
+  constructor(readonly directory) {}
+
+  /** `action` is pause, block, crash or fillDisk. Without arguments, tasks run normally. */
+  setFault(action?, stage = 'rendering') {
+    const faultPath = path.join(this.directory, 'fault');
+    writeFileSync(`${faultPath}.new`, action ? `${stage} ${action}` : '');
+    renameSync(`${faultPath}.new`, faultPath);
+  }
+
+  getFaultAction(currentStage) {
+    const [stage, action] = this.readWords('fault');
+    return stage === currentStage ? action : undefined;
+  }
+
+  recordFaultedPid() {
+    appendFileSync(path.join(this.directory, 'pids'), `${process.pid} `);
+  }
+
+  listFaultedPids() {
+    return this.readWords('pids').map(Number);
+  }
+
+  createDispatcher() {
+    const entryUrl = new URL('./entries/worker.ts', import.meta.url);
+    return new LocalDispatcher(() =>
+      fork(entryUrl, [this.directory], { execArgv: ['--import', 'tsx'] }),
+    );
+  }
+
+  private readWords(fileName) {
+    const text = readFileSync(path.join(this.directory, fileName), {
+      encoding: 'utf8',
+      flag: 'a+',
+    });
+    return text.split(' ').filter(Boolean);
+  }
+}

@@ -1,0 +1,29 @@
+// A worker process with the real protocol, fixture tasks and scripted faults.
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { runFixtureTask } from '../../../dev/fakes/fixtureTask.js';
+import { serveTasks } from '../../../src/worker/protocol.js';
+import { WorkerScript } from '../WorkerScript.js';
+
+const FAULTS = {
+  pause: () => new Promise(() => {}),
+  block: () =>
+    Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 120_000),
+  crash: () => process.kill(process.pid, 'SIGKILL'),
+  fillDisk: task =>
+    writeFile(
+      path.join(task.outputDirectory, 'filler'),
+      Buffer.alloc(32 * 2 ** 20),
+    ),
+};
+
+const script = new WorkerScript(process.argv[2]);
+
+serveTasks((task, reporter) =>
+  runFixtureTask(task, reporter, async stage => {
+    const action = script.getFaultAction(stage);
+    if (!action) return;
+    script.recordFaultedPid();
+    await FAULTS[action](task);
+  }),
+);
