@@ -1,211 +1,56 @@
 import type { CamelotKey } from '../models/camelot.js';
+import { convertBarsToMs } from '../worker/generation/timing.js';
+import { AFROBEATS_PAIR } from './presets/afrobeatsPair.js';
+import { CURATED_DEFINITIONS } from './presets/curated.js';
+import { DRUM_AND_BASS_PAIR } from './presets/drumAndBassPair.js';
+import { HIP_HOP_PAIR } from './presets/hipHopPair.js';
+import { HOUSE_PAIR } from './presets/housePair.js';
+import type { PresetDefinition } from './presets/presetDefinition.js';
+import { TECH_HOUSE_PAIR } from './presets/techHousePair.js';
+import { TRAP_PAIR } from './presets/trapPair.js';
 
-export interface CatalogPreset {
-  id: string;
+export interface CatalogPreset extends PresetDefinition {
   source: 'factory' | 'curated';
-  title: string;
-  artist: string;
+  pairId: string | null;
   /** Display text. */
   genre: string;
   bpm: number;
   key: CamelotKey;
   isVocal: boolean;
-  pairId: string | null;
   durationMs: number;
 }
 
+export const FACTORY_PAIRS = [
+  HOUSE_PAIR,
+  TECH_HOUSE_PAIR,
+  AFROBEATS_PAIR,
+  HIP_HOP_PAIR,
+  TRAP_PAIR,
+  DRUM_AND_BASS_PAIR,
+];
+
 /** In render and display order. */
 export const CATALOG_PRESETS: readonly CatalogPreset[] = [
-  {
-    id: 'house-vocal',
-    source: 'factory',
-    title: 'Open Windows',
-    artist: 'Mara Solene',
-    genre: 'House',
-    bpm: 124,
-    key: '8A',
-    isVocal: true,
-    pairId: 'house',
-    durationMs: 123871,
-  },
-  {
-    id: 'house-instrumental',
-    source: 'factory',
-    title: 'Terrace Keys',
-    artist: 'Eastside Parlour',
-    genre: 'House',
-    bpm: 124,
-    key: '7A',
-    isVocal: false,
-    pairId: 'house',
-    durationMs: 123871,
-  },
-  {
-    id: 'tech-house-vocal',
-    source: 'factory',
-    title: 'Work the Room',
-    artist: 'Dex Varga',
-    genre: 'Tech House',
-    bpm: 126,
-    key: '6A',
-    isVocal: true,
-    pairId: 'tech-house',
-    durationMs: 121905,
-  },
-  {
-    id: 'tech-house-instrumental',
-    source: 'factory',
-    title: 'Service Lift',
-    artist: 'Unit Nineteen',
-    genre: 'Tech House',
-    bpm: 126,
-    key: '5A',
-    isVocal: false,
-    pairId: 'tech-house',
-    durationMs: 121905,
-  },
-  {
-    id: 'afrobeats-vocal',
-    source: 'factory',
-    title: 'Mango Season',
-    artist: 'Ife Marlowe',
-    genre: 'Afrobeats',
-    bpm: 108,
-    key: '9B',
-    isVocal: true,
-    pairId: 'afrobeats',
-    durationMs: 124444,
-  },
-  {
-    id: 'afrobeats-instrumental',
-    source: 'factory',
-    title: 'Lagoon Ferry',
-    artist: 'Third Bridge Band',
-    genre: 'Afrobeats',
-    bpm: 108,
-    key: '8B',
-    isVocal: false,
-    pairId: 'afrobeats',
-    durationMs: 124444,
-  },
-  {
-    id: 'hip-hop-vocal',
-    source: 'factory',
-    title: 'Rent Is Due',
-    artist: 'Otis Ledger',
-    genre: 'Hip Hop',
-    bpm: 92,
-    key: '5A',
-    isVocal: true,
-    pairId: 'hip-hop',
-    durationMs: 125217,
-  },
-  {
-    id: 'hip-hop-instrumental',
-    source: 'factory',
-    title: 'Fire Escape',
-    artist: 'Milk Crate Choir',
-    genre: 'Hip Hop',
-    bpm: 92,
-    key: '4A',
-    isVocal: false,
-    pairId: 'hip-hop',
-    durationMs: 125217,
-  },
-  {
-    id: 'trap-vocal',
-    source: 'factory',
-    title: 'Tinted Glass',
-    artist: 'Kilo Vesper',
-    genre: 'Trap',
-    bpm: 140,
-    key: '12A',
-    isVocal: true,
-    pairId: 'trap',
-    durationMs: 123429,
-  },
-  {
-    id: 'trap-instrumental',
-    source: 'factory',
-    title: 'Cold Marble',
-    artist: 'Northbound Ghost',
-    genre: 'Trap',
-    bpm: 140,
-    key: '11A',
-    isVocal: false,
-    pairId: 'trap',
-    durationMs: 123429,
-  },
-  {
-    id: 'drum-and-bass-vocal',
-    source: 'factory',
-    title: 'Escape Velocity',
-    artist: 'Wren Halcyon',
-    genre: 'Drum and Bass',
-    bpm: 174,
-    key: '4A',
-    isVocal: true,
-    pairId: 'drum-and-bass',
-    durationMs: 121379,
-  },
-  {
-    id: 'drum-and-bass-instrumental',
-    source: 'factory',
-    title: 'Storm Drain',
-    artist: 'Low Meridian',
-    genre: 'Drum and Bass',
-    bpm: 174,
-    key: '3A',
-    isVocal: false,
-    pairId: 'drum-and-bass',
-    durationMs: 121379,
-  },
-  {
-    id: 'disco-house',
-    source: 'curated',
-    title: 'Sequin Weather',
-    artist: 'The Velvet Hours',
-    genre: 'House',
-    bpm: 120,
-    key: '11B',
-    isVocal: true,
-    pairId: null,
-    durationMs: 120000,
-  },
-  {
-    id: 'log-drum',
-    source: 'curated',
-    title: 'Dust and Amber',
-    artist: 'Sefa Dune',
-    genre: 'Afrobeats',
-    bpm: 112,
-    key: '9A',
-    isVocal: false,
-    pairId: null,
-    durationMs: 120000,
-  },
-  {
-    id: 'lo-fi',
-    source: 'curated',
-    title: 'Last Tram Home',
-    artist: 'Paper Lanterns Club',
-    genre: 'Hip Hop',
-    bpm: 82,
-    key: '5B',
-    isVocal: false,
-    pairId: null,
-    durationMs: 117073,
-  },
-  {
-    id: 'neurofunk',
-    source: 'curated',
-    title: 'Pressure Hull',
-    artist: 'Ferrous Nine',
-    genre: 'Drum and Bass',
-    bpm: 172,
-    key: '9A',
-    isVocal: true,
-    pairId: null,
-    durationMs: 122791,
-  },
+  ...FACTORY_PAIRS.flatMap(({ id, vocal, instrumental }) => [
+    createPreset(vocal, id),
+    createPreset(instrumental, id),
+  ]),
+  ...CURATED_DEFINITIONS.map(definition => createPreset(definition, null)),
 ];
+
+function createPreset(
+  definition: PresetDefinition,
+  pairId: string | null,
+): CatalogPreset {
+  const { genre, bpm, key, vocal, barCount } = definition.spec;
+  return {
+    ...definition,
+    source: pairId === null ? 'curated' : 'factory',
+    pairId,
+    genre: genre.displayName,
+    bpm,
+    key,
+    isVocal: vocal !== null,
+    durationMs: convertBarsToMs(barCount, bpm),
+  };
+}

@@ -1,0 +1,80 @@
+import { STEPS_PER_BAR } from '../timing.js';
+import { isRoleActive } from './arrangement.js';
+import type { CompositionContext } from './context.js';
+import {
+  findNearestPitch,
+  findPitchAbove,
+  OCTAVE_SEMITONES,
+  type Harmony,
+} from './Harmony.js';
+import type { Note } from './score.js';
+import { getBarHits, type Hit } from './stepPattern.js';
+
+/** F1, 44 Hz. Roots lie in the octave above it. */
+const MIN_ROOT_PITCH = 29;
+/** Other chord tones lie in the octave above A1, so that they stay below the chords. */
+const MIN_CHORD_TONE_PITCH = 33;
+const SOFT_VELOCITY = 0.65;
+
+export function composeBassNotes({
+  spec,
+  bars,
+  harmony,
+}: CompositionContext): Note[] {
+  return bars
+    .filter(bar => isRoleActive('bass', bar))
+    .flatMap(bar => getBarHits(spec.bassLine, bar))
+    .map(hit => {
+      const pitch = getPitch(hit, harmony);
+      return {
+        startStep: hit.startStep,
+        stepCount: harmony.countStepsOnChord(hit),
+        pitch,
+        velocity: hit.symbol === 'r' ? SOFT_VELOCITY : 1,
+        glideFromPitch:
+          hit.symbol === 'G' ? pitch - OCTAVE_SEMITONES : undefined,
+      };
+    });
+}
+
+function getRootPitch(degree: number, harmony: Harmony): number {
+  const [pitchClass] = harmony.getChordPitchClasses(degree, [1]);
+  return findPitchAbove(pitchClass, MIN_ROOT_PITCH);
+}
+
+function getPitch(hit: Hit, harmony: Harmony): number {
+  const degree = harmony.getNoteDegree(hit);
+  switch (hit.symbol) {
+    case 'R':
+    case 'r':
+      return getRootPitch(degree, harmony);
+    case 'O':
+    case 'G':
+      return getRootPitch(degree, harmony) + OCTAVE_SEMITONES;
+    case 'A':
+      return getApproachPitch(
+        degree,
+        harmony.getDegreeAt(hit.startStep + STEPS_PER_BAR),
+        harmony,
+      );
+    default: {
+      const [pitchClass] = harmony.getChordPitchClasses(degree, [
+        Number(hit.symbol),
+      ]);
+      return findPitchAbove(pitchClass, MIN_CHORD_TONE_PITCH);
+    }
+  }
+}
+
+/** Returns the tone of the current chord that leads to the next root by the smallest interval. */
+function getApproachPitch(
+  degree: number,
+  nextDegree: number,
+  harmony: Harmony,
+): number {
+  const nextRootPitch = getRootPitch(nextDegree, harmony);
+  const pitchClasses = harmony
+    .getChordPitchClasses(degree, [1, 3, 5, 7])
+    .filter(pitchClass => pitchClass !== nextRootPitch % OCTAVE_SEMITONES);
+  return findNearestPitch(pitchClasses, nextRootPitch);
+}

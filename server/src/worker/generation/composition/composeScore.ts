@@ -1,0 +1,123 @@
+import { INSTRUMENTS, type Instrument } from '../instruments/instruments.js';
+import { Random } from '../random.js';
+import { PITCHED_ROLES, type PitchedRole } from '../roles.js';
+import { STEPS_PER_BAR, STEPS_PER_BEAT } from '../timing.js';
+import type { TrackSpec } from '../trackSpec.js';
+import { composeBassNotes } from './bassPart.js';
+import {
+  composeArpeggioNotes,
+  composeChordNotes,
+  composePadNotes,
+} from './chordParts.js';
+import type { CompositionContext } from './context.js';
+import { composeDrumParts } from './drumParts.js';
+import { listBars, planSections, type Section } from './form.js';
+import { Harmony } from './Harmony.js';
+import { composeHookLines } from './hookLines.js';
+import { composeLeadNotes } from './leadPart.js';
+import {
+  getEndStep,
+  type Note,
+  type Part,
+  type Score,
+  type VocalLine,
+} from './score.js';
+import { composeTransitionParts } from './transitionParts.js';
+import { composeVerseLines } from './verseLines.js';
+
+type NoteComposer = (
+  context: CompositionContext,
+  instrument: Instrument,
+) => Note[];
+
+const NOTE_COMPOSERS: Record<PitchedRole, NoteComposer> = {
+  bass: composeBassNotes,
+  chords: composeChordNotes,
+  lead: composeLeadNotes,
+  pad: composePadNotes,
+  arpeggio: composeArpeggioNotes,
+};
+
+/** Composes every note and lyric of a track. */
+export function composeScore(spec: TrackSpec): Score {
+  const sections = planSections(spec.barCount);
+  const bars = listBars(sections);
+  const context = {
+    spec,
+    sections,
+    bars,
+    harmony: new Harmony(spec, bars),
+    random: new Random(spec.seed),
+  };
+  const vocalLines = spec.vocal
+    ? [
+        ...composeHookLines(context, spec.vocal),
+        ...composeVerseLines(context, spec.vocal),
+      ]
+    : [];
+  const { swingSteps } = spec.groove;
+  const swungParts = [
+    ...composeDrumParts(context),
+    ...composePitchedParts(context, vocalLines),
+  ].map(part => applySwing(part, swingSteps));
+  return {
+    sections,
+    parts: [...swungParts, ...composeTransitionParts(context)].filter(
+      ({ role, notes }) => notes.length > 0 && !spec.mutedRoles?.includes(role),
+    ),
+    vocalLines: vocalLines.map(line => applySwing(line, swingSteps)),
+  };
+}
+
+function composePitchedParts(
+  context: CompositionContext,
+  vocalLines: VocalLine[],
+): Part[] {
+  return PITCHED_ROLES.flatMap(role => {
+    const name = context.spec.instruments[role];
+    if (!name) return [];
+    const instrument = INSTRUMENTS[name];
+    const notes = NOTE_COMPOSERS[role](context, instrument)
+      // The lead answers the voice in its rests instead of competing with it.
+      .filter(note => role !== 'lead' || !isDuringVocal(note, vocalLines))
+      .flatMap(note => truncateBeforeDrop(note, context.sections));
+    return [{ role, sound: instrument.sound, notes }];
+  });
+}
+
+function isDuringVocal({ startStep }: Note, vocalLines: VocalLine[]): boolean {
+  return vocalLines.some(
+    ({ notes }) =>
+      startStep >= notes[0].startStep &&
+      startStep < getEndStep(notes[notes.length - 1]),
+  );
+}
+
+/** Clears the last beat before a drop, which makes the drop's first beat stand out. */
+function truncateBeforeDrop(note: Note, sections: Section[]): Note[] {
+  const nextDrop = sections.find(
+    ({ type, startBar }) =>
+      type === 'drop' && startBar * STEPS_PER_BAR > note.startStep,
+  );
+  if (!nextDrop) return [note];
+  const maxStepCount =
+    nextDrop.startBar * STEPS_PER_BAR - STEPS_PER_BEAT - note.startStep;
+  return maxStepCount > 0
+    ? [{ ...note, stepCount: Math.min(note.stepCount, maxStepCount) }]
+    : [];
+}
+
+/** Delays every second sixteenth note. Triplets and rolls between the steps stay straight. */
+function applySwing<Voice extends { notes: Note[] }>(
+  voice: Voice,
+  swingSteps: number,
+): Voice {
+  const getDelay = (step: number) => (step % 2 === 1 ? swingSteps : 0);
+  const notes = voice.notes.map(note => ({
+    ...note,
+    startStep: note.startStep + getDelay(note.startStep),
+    stepCount:
+      note.stepCount + getDelay(getEndStep(note)) - getDelay(note.startStep),
+  }));
+  return { ...voice, notes };
+}
