@@ -32,7 +32,7 @@ function analyzeTrack(options) {
 }
 
 describe('tempo', () => {
-  it.each([70, 72, 90, 100, 124, 140, 160, 174])(
+  it.each([70, 72, 90, 100, 124, 140, 160, 174, 180])(
     'finds %i BPM in its own octave',
     bpm => {
       expect(analyzeTrack({ bpm })).toMatchObject({
@@ -150,7 +150,7 @@ describe('confidence', () => {
     const analysis = analyzePcm([samples, samples]);
 
     expect(analysis.isGridConfident).toBe(false);
-    expect(analysis.bpm).within(69, 180);
+    expect(analysis.bpm).within(69, 181);
     expect(analysis.gridOffsetMs).within(
       0,
       (samples.length * 1000) / SAMPLE_RATE,

@@ -6,6 +6,8 @@ import { computeSum, createRange, divideOrZero } from './statistics.js';
 
 export const BEATS_PER_BAR = 4;
 const SILENCE_LEVEL = convertDbToGain(-30);
+/** Below this, the last bars are the decay of the final note. */
+const TAIL_LEVEL = convertDbToGain(-15);
 
 export type BeatGrid = Pick<TrackMetadata, 'bpm' | 'gridOffsetMs'>;
 
@@ -39,9 +41,8 @@ export function measureBars(
       ),
     };
   });
-  const isAudible = (bar: Bar) => bar.mixtureLevel > SILENCE_LEVEL;
   return bars.slice(
-    bars.findIndex(isAudible),
-    bars.findLastIndex(isAudible) + 1,
+    bars.findIndex(bar => bar.mixtureLevel > SILENCE_LEVEL),
+    bars.findLastIndex(bar => bar.mixtureLevel > TAIL_LEVEL) + 1,
   );
 }

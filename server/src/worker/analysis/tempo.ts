@@ -10,7 +10,7 @@ import {
 import { isDoubleTempo } from './tempoOctave.js';
 
 /** The search covers one octave. Its limits avoid whole tempos, which would otherwise fall on either side by chance. */
-const MIN_SEARCH_BPM = 89.5;
+const MIN_SEARCH_BPM = 90.25;
 const MAX_SEARCH_BPM = 2 * MIN_SEARCH_BPM;
 const DEFAULT_BPM = 120;
 
