@@ -85,6 +85,18 @@ describe('marks', () => {
     ]);
   });
 
+  it('puts the break on the sparsest section', () => {
+    const { marks } = analyzeParts([
+      [8, FULL],
+      [8, GROOVE],
+      [8, FULL],
+      [8, PADS],
+      [8, FULL],
+    ]);
+
+    expect(marks).toContainEqual({ name: 'Break', positionMs: 24000 });
+  });
+
   it('puts the intro after leading silence', () => {
     const { marks } = analyzeParts([
       [6, SILENCE],

@@ -52,16 +52,14 @@ function findDropIndex(intensities: number[]): number {
   );
 }
 
-/** The breakdown is the first sparse section between two of full intensity. */
+/** The breakdown is the sparsest section between two of full intensity. */
 function findBreakdownIndex(intensities: number[]): number {
-  const firstFullIndex = intensities.findIndex(isFullIntensity);
-  const lastFullIndex = intensities.findLastIndex(isFullIntensity);
-  return intensities.findIndex(
-    (intensity, index) =>
-      index > firstFullIndex &&
-      index < lastFullIndex &&
-      intensity <= MAX_BREAKDOWN_INTENSITY,
-  );
+  const start = intensities.findIndex(isFullIntensity);
+  const end = intensities.findLastIndex(isFullIntensity);
+  const minIntensity = Math.min(...intensities.slice(start, end));
+  return minIntensity <= MAX_BREAKDOWN_INTENSITY
+    ? intensities.indexOf(minIntensity, start)
+    : -1;
 }
 
 /** The outro follows the last section of full intensity. */

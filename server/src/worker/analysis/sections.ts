@@ -10,8 +10,8 @@ import {
 const BARS_PER_PHRASE = 4;
 /** The smallest change of stem levels that starts a section, in the units of `Bar`. */
 const MIN_NOVELTY = 0.15;
-/** Keeps a fill or a pickup from moving a boundary by a bar, and still allows phrases of irregular length. */
-const OFF_PHRASE_WEIGHT = 0.7;
+/** By bar of the phrase. A fill or a pickup does not move a boundary, but a clear change can fall on any bar. */
+const BOUNDARY_WEIGHTS = [1, 0.7, 0.9, 0.7];
 
 /** A run of bars with a steady arrangement: the start of its first bar and the mean levels of all. */
 export type Section = Bar;
@@ -57,11 +57,11 @@ function weightByPhrase(novelties: number[]): number[] {
       ),
     ),
   );
-  return novelties.map((novelty, index) =>
-    index % BARS_PER_PHRASE === phraseOffset
-      ? novelty
-      : novelty * OFF_PHRASE_WEIGHT,
-  );
+  return novelties.map((novelty, index) => {
+    const phraseBar =
+      (index + BARS_PER_PHRASE - phraseOffset) % BARS_PER_PHRASE;
+    return novelty * BOUNDARY_WEIGHTS[phraseBar];
+  });
 }
 
 function averageBars(bars: Bar[]): Section {
