@@ -6,6 +6,7 @@ export default defineConfig({
     globalSetup: 'dev/native-audio-host/globalSetup.ts',
     // The addon has process-wide state, so each test file needs its own process.
     pool: 'forks',
+    maxWorkers: '100%',
     // Memory tests collect garbage before they measure.
     execArgv: ['--expose-gc'],
     testTimeout: 180_000,

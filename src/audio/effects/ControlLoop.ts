@@ -2,7 +2,7 @@ import type { AudioGraph } from '../AudioBackend';
 import type { BufferSource, GraphNode } from '../graph/nodes';
 import { convertFrameToTime, QUANTUM_FRAMES } from '../graph/time';
 
-/** The audio thread takes commands before every quantum, so one in progress is all that a start can miss. */
+/** Covers the quantum in progress. The audio thread takes new commands before each one. */
 export const CONTROL_LEAD_FRAMES = 2 * QUANTUM_FRAMES;
 
 /** A repeating control signal that runs on the audio thread. */

@@ -2,6 +2,7 @@ import type { AudioGraph } from '../AudioBackend';
 import type { GraphNode } from '../graph/nodes';
 import { SmoothedGain } from '../graph/SmoothedGain';
 import { convertMsToFrames } from '../graph/time';
+import { CONTROL_LEAD_FRAMES } from './ControlLoop';
 import type { BeatClock, Effect } from './Effect';
 
 // Covers the send's fade and the ringing of filters.
@@ -48,14 +49,18 @@ export class EffectSlot {
 
   update(clock: BeatClock): void {
     if (!this.effect || this.silenceFrame === null) return;
-    if (this.graph.getCurrentFrame() >= this.silenceFrame) {
+    const frame = this.graph.getCurrentFrame();
+    if (frame >= this.silenceFrame) {
       this.effect.stop?.();
       this.effect.output.disconnect();
       this.silenceFrame = null;
       this.followedClock = null;
     } else if (clock !== this.followedClock) {
       this.effect.followClock?.(clock);
-      this.followedClock = clock;
+      // A control signal that starts late stays out of phase, so the next update repeats it.
+      const isLate =
+        this.graph.getCurrentFrame() >= frame + CONTROL_LEAD_FRAMES;
+      this.followedClock = isLate ? null : clock;
     }
   }
 }

@@ -28,9 +28,8 @@ export interface GraphNode {
   connect(destination: GraphNode): GraphNode;
   /** Call `disconnect(destination)` before dropping this node: the parameter does not retain it. */
   connect(destination: GraphParam): void;
-  /** Leaves the connections to parameters in place. */
-  disconnect(): void;
-  disconnect(destination: GraphNode | GraphParam): void;
+  /** Without a `destination`, disconnects from every node but from no parameter. */
+  disconnect(destination?: GraphNode | GraphParam): void;
 }
 
 export interface GainNode extends GraphNode {

@@ -1,4 +1,5 @@
-import type { AudioGraph } from '../AudioBackend';
+import type { AudioBackend } from '../AudioBackend';
+import { BranchGain } from '../graph/BranchGain';
 import type { FilterNode, GraphNode } from '../graph/nodes';
 import { SmoothedGain } from '../graph/SmoothedGain';
 import { smoothParam } from '../graph/smoothing';
@@ -16,7 +17,9 @@ interface Branch {
   direction: number;
   rangeCents: number;
   filter: FilterNode;
-  gain: SmoothedGain;
+  gain: BranchGain;
+  /** From 0 (open) to 1 (closed). */
+  depth: number;
 }
 
 /** A low-pass below position 0, a high-pass above it, and an exact bypass at 0. */
@@ -26,37 +29,34 @@ export class BipolarFilter {
   private readonly branches: Branch[];
 
   constructor(
-    private readonly graph: AudioGraph,
+    private readonly backend: AudioBackend,
     input: GraphNode,
   ) {
-    this.output = graph.createBus();
-    this.bypass = new SmoothedGain(graph, 1);
+    this.output = backend.createBus();
+    this.bypass = new SmoothedGain(backend, 1);
     input.connect(this.bypass.node).connect(this.output);
     this.branches = SWEEPS.map(({ type, direction, openHz, closedHz }) => {
-      const filter = graph.createFilter({
+      const filter = backend.createFilter({
         type,
         frequency: openHz,
         Q: RESONANCE_DB,
       });
-      const gain = new SmoothedGain(graph, 0);
-      input.connect(filter).connect(gain.node).connect(this.output);
+      const gain = new BranchGain(backend, input.connect(filter), this.output);
       const rangeCents = CENTS_PER_OCTAVE * Math.log2(closedHz / openHz);
-      return { direction, rangeCents, filter, gain };
+      return { direction, rangeCents, filter, gain, depth: 0 };
     });
   }
 
   setPosition(position: number): void {
-    const frame = this.graph.getCurrentFrame();
+    const frame = this.backend.getCurrentFrame();
     this.bypass.setAudible(position === 0);
-    for (const { direction, rangeCents, filter, gain } of this.branches) {
-      const depth = Math.max(0, position * direction);
-      gain.setAudible(depth > 0);
-      smoothParam(
-        filter.detune,
-        depth * rangeCents,
-        frame,
-        CUTOFF_TIME_CONSTANT_SEC,
-      );
+    for (const branch of this.branches) {
+      const depth = Math.max(0, position * branch.direction);
+      if (depth === branch.depth) continue;
+      branch.depth = depth;
+      branch.gain.setGain(depth > 0 ? 1 : 0);
+      const cents = depth * branch.rangeCents;
+      smoothParam(branch.filter.detune, cents, frame, CUTOFF_TIME_CONSTANT_SEC);
     }
   }
 }

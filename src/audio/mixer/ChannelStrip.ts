@@ -5,7 +5,7 @@ import {
   type StemName,
   type StemRecord,
 } from '../../models/stems';
-import type { AudioGraph } from '../AudioBackend';
+import type { AudioBackend, AudioGraph } from '../AudioBackend';
 import { convertDbToGain } from '../graph/decibels';
 import type { GraphNode } from '../graph/nodes';
 import { SmoothedGain } from '../graph/SmoothedGain';
@@ -52,15 +52,15 @@ export class ChannelStrip {
   private readonly cueSend: SmoothedGain;
   private readonly meter: LevelMeter;
 
-  constructor(graph: AudioGraph, cueBus: GraphNode) {
-    this.loudness = new SmoothedGain(graph, 1);
-    this.stems = mapStems(() => createStemPath(graph, this.loudness.node));
+  constructor(backend: AudioBackend, cueBus: GraphNode) {
+    this.loudness = new SmoothedGain(backend, 1);
+    this.stems = mapStems(() => createStemPath(backend, this.loudness.node));
     this.stemInputs = mapStems(stem => this.stems[stem].fader.node);
-    this.equalizer = new Equalizer(graph, this.loudness.node);
-    this.filter = new BipolarFilter(graph, this.equalizer.output);
-    this.meter = new LevelMeter(graph);
+    this.equalizer = new Equalizer(backend, this.loudness.node);
+    this.filter = new BipolarFilter(backend, this.equalizer.output);
+    this.meter = new LevelMeter(backend);
     this.output = this.filter.output.connect(this.meter.node);
-    this.cueSend = new SmoothedGain(graph, 0);
+    this.cueSend = new SmoothedGain(backend, 0);
     this.filter.output.connect(this.cueSend.node).connect(cueBus);
   }
 

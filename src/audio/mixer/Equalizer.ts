@@ -1,4 +1,5 @@
-import type { AudioGraph } from '../AudioBackend';
+import type { AudioBackend, AudioGraph } from '../AudioBackend';
+import { BranchGain } from '../graph/BranchGain';
 import { BUTTERWORTH_Q_DB } from '../graph/decibels';
 import type { GraphNode } from '../graph/nodes';
 import { SmoothedGain } from '../graph/SmoothedGain';
@@ -18,21 +19,18 @@ const HIGH_CROSSOVER_HZ = 2500;
 export class Equalizer {
   readonly output: GraphNode;
   private readonly bypass: SmoothedGain;
-  private readonly bands: Record<EqBand, SmoothedGain>;
+  private readonly bands: Record<EqBand, BranchGain>;
 
-  constructor(graph: AudioGraph, input: GraphNode) {
-    this.output = graph.createBus();
-    this.bypass = new SmoothedGain(graph, 1);
-    this.bands = {
-      low: new SmoothedGain(graph, 0),
-      mid: new SmoothedGain(graph, 0),
-      high: new SmoothedGain(graph, 0),
-    };
+  constructor(backend: AudioBackend, input: GraphNode) {
+    this.output = backend.createBus();
+    this.bypass = new SmoothedGain(backend, 1);
     input.connect(this.bypass.node).connect(this.output);
-    const bandSignals = splitBands(graph, input);
-    for (const band of EQ_BANDS) {
-      bandSignals[band].connect(this.bands[band].node).connect(this.output);
-    }
+    const { low, mid, high } = splitBands(backend, input);
+    this.bands = {
+      low: new BranchGain(backend, low, this.output),
+      mid: new BranchGain(backend, mid, this.output),
+      high: new BranchGain(backend, high, this.output),
+    };
   }
 
   setGains(getGain: (band: EqBand) => number): void {

@@ -80,7 +80,7 @@ export class Recorder {
   }
 
   dispose(): void {
-    this.player.dispose();
+    this.player.stop();
     void this.stop();
   }
 

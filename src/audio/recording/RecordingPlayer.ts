@@ -15,7 +15,6 @@ interface RecordingPlayerState {
 interface Playback {
   stream: RecordingStream;
   stopTimer(): void;
-  releaseSession(): void;
 }
 
 /** Streams one recording at a time from its file. */
@@ -24,7 +23,6 @@ export class RecordingPlayer {
     recordingId: null,
     status: 'idle',
   }));
-  private readonly unsubscribeFromSession: () => void;
   private playback: Playback | null = null;
   private frameCount = 0;
   private pausedPosition = 0;
@@ -33,12 +31,6 @@ export class RecordingPlayer {
     private readonly dependencies: StreamDependencies,
     private readonly library: RecordingLibrary,
   ) {
-    const { session } = dependencies.backend;
-    this.unsubscribeFromSession = session.subscribeToInterruptions(
-      interruption => {
-        if (interruption === 'pause') this.pause();
-      },
-    );
     library.store.subscribe(({ recordings }) => {
       const { recordingId } = this.store.getState();
       if (recordingId && !recordings.some(({ id }) => id === recordingId))
@@ -87,11 +79,6 @@ export class RecordingPlayer {
     this.store.setState({ recordingId: null, status: 'idle' });
   }
 
-  dispose(): void {
-    this.stop();
-    this.unsubscribeFromSession();
-  }
-
   private beginPlayback(recordingId: string): void {
     const { backend } = this.dependencies;
     const path = this.library.getPath(recordingId);
@@ -106,7 +93,6 @@ export class RecordingPlayer {
       stopTimer: backend.startTimer(UPDATE_INTERVAL_MS, () =>
         this.updateStream(stream),
       ),
-      releaseSession: backend.session.acquirePlayback(),
     };
     this.store.setState({ recordingId, status: 'playing' });
     this.updateStream(stream);
@@ -126,11 +112,10 @@ export class RecordingPlayer {
 
   private endPlayback(): void {
     if (!this.playback) return;
-    const { stream, stopTimer, releaseSession } = this.playback;
+    const { stream, stopTimer } = this.playback;
     this.playback = null;
     this.pausedPosition = stream.getPosition();
     stream.stop();
     stopTimer();
-    releaseSession();
   }
 }

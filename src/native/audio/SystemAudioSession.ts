@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import {
   type AudioContext,
   AudioManager,
@@ -9,6 +9,14 @@ import NativeAudioRoute from './NativeAudioRoute';
 import { startAudioClockTimer } from './startAudioClockTimer';
 
 const NOTIFICATION_TITLE = 'Splitwax';
+// The library enables these on the iOS lock screen, and they have no meaning for two decks.
+const UNUSED_IOS_CONTROLS = [
+  'nextTrack',
+  'previousTrack',
+  'skipForward',
+  'skipBackward',
+  'seekTo',
+] as const;
 // Lets the last fade and most of an effect's tail render.
 const SUSPEND_DELAY_MS = 3000;
 
@@ -101,6 +109,10 @@ export class SystemAudioSession implements AudioSession {
     void Notification.show({ title: NOTIFICATION_TITLE, state });
     void Notification.enableControl('pause', this.isPlaying());
     void Notification.enableControl('play', this.pauseCause !== null);
+    if (Platform.OS !== 'ios') return;
+    for (const control of UNUSED_IOS_CONTROLS) {
+      void Notification.enableControl(control, false);
+    }
   }
 
   private updateContext(): void {
