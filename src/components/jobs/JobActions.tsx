@@ -30,7 +30,8 @@ function getStoreReason({ error }: Job) {
   return error === 'insufficient_credits' ? 'credits' : null;
 }
 
-export function CancelJobButton({ job, title }: { job: Job; title: string }) {
+/** Cancels an unfinished job after a confirmation, or removes a failed one. */
+export function RemoveJobButton({ job, title }: { job: Job; title: string }) {
   const { library } = useAccountServices();
   const confirm = useConfirm();
   const latestJob = useLatestRef(job);
@@ -52,17 +53,18 @@ export function CancelJobButton({ job, title }: { job: Job; title: string }) {
       await removeJob(library, latestJob.current);
   }
 
+  const hasFailed = job.status === 'failed';
   return (
     <IconButton
       icon="close"
-      label={`Cancel ${title}`}
+      label={`${hasFailed ? 'Remove' : 'Cancel'} ${title}`}
       color="textSecondary"
-      onPress={cancelJob}
+      onPress={hasFailed ? () => removeJob(library, job) : cancelJob}
     />
   );
 }
 
-export function FailedJobActions({ job }: { job: Job }) {
+export function RetryJobButtons({ job }: { job: Job }) {
   const { library } = useAccountServices();
   const navigation = useNavigation();
   const reason = getStoreReason(job);
@@ -72,21 +74,18 @@ export function FailedJobActions({ job }: { job: Job }) {
       : 'Retry';
   return (
     <Actions>
-      <Action label="Remove" onPress={() => removeJob(library, job)} />
       {reason && (
         <Action
-          label="Store"
+          label="Open Store"
           onPress={() => navigation.navigate('Store', { reason })}
         />
       )}
-      {isJobRetryable(job) && (
-        <Action
-          variant="accent"
-          icon="refresh"
-          label={retryLabel}
-          onPress={() => library.jobSubmitter.retryJob(job)}
-        />
-      )}
+      <Action
+        variant="accent"
+        icon="refresh"
+        label={retryLabel}
+        onPress={() => library.jobSubmitter.retryJob(job)}
+      />
     </Actions>
   );
 }

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { formatTrackStatus } from '../../formatting/trackStatus';
 import { useTrack } from '../../hooks/library/useTracks';
 import { useTrackStatus } from '../../hooks/library/useTrackStatus';
-import { isJobActive, type Job } from '../../models/Job';
+import { isJobRetryable, type Job } from '../../models/Job';
 import { Panel, Row } from '../../theme/layout';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -12,7 +12,7 @@ import { Text } from '../Text';
 import { TrackArt } from '../tracks/TrackArt';
 import { TrackFacts } from '../tracks/TrackFacts';
 import { STATUS_COLORS } from '../tracks/TrackStatusLine';
-import { CancelJobButton, FailedJobActions } from './JobActions';
+import { RemoveJobButton, RetryJobButtons } from './JobActions';
 import { JobSteps } from './JobSteps';
 
 const ART_SIZE = 56;
@@ -76,7 +76,7 @@ function JobCardView({ job }: { job: Job }) {
             }
           />
         ) : (
-          isJobActive(job) && <CancelJobButton job={job} title={title} />
+          job.status !== 'done' && <RemoveJobButton job={job} title={title} />
         )}
       </Row>
       {job.prompt !== null && (
@@ -84,7 +84,7 @@ function JobCardView({ job }: { job: Job }) {
           “{job.prompt}”
         </Text>
       )}
-      {hasFailed && <FailedJobActions job={job} />}
+      {isJobRetryable(job) && <RetryJobButtons job={job} />}
       {!hasFailed && !isFinished && (
         <JobSteps type={job.type} status={status} />
       )}

@@ -31,7 +31,7 @@ export function TrackListEmptyState({
   const hasRecords = useTracks().length > 0;
   const isCatalog = filter.group === 'catalog';
 
-  if (hasRecords && filter.appliedQuery !== '') {
+  if (hasRecords && filter.isSearching) {
     return (
       <EmptyState
         icon="magnify"

@@ -3,17 +3,16 @@ import styled from 'styled-components/native';
 import type { TrackStatus } from '../../formatting/trackStatus';
 import { useTrackJob } from '../../hooks/library/useJobs';
 import { useTrackStatus } from '../../hooks/library/useTrackStatus';
-import { DECK_IDS } from '../../models/deck';
 import { isCatalogTrack, type Track } from '../../models/Track';
 import { Fill, Row } from '../../theme/layout';
 import { Icon } from '../Icon';
 import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { DeckBadge } from './DeckBadge';
 import { StemLevelBars } from './StemLevelBars';
 import { TrackArt } from './TrackArt';
-import { getFactLabels, TrackFacts } from './TrackFacts';
+import { TrackDescription } from './TrackDescription';
+import { getFactLabels } from './TrackFacts';
 import { TrackRowButton } from './TrackRowButton';
 import { TrackStatusLine } from './TrackStatusLine';
 
@@ -30,7 +29,7 @@ const Content = styled(Touchable)`
   flex-direction: row;
   align-items: center;
   gap: 12px;
-  padding: 8px 0px 8px 8px;
+  padding: 8px;
 `;
 
 const ArtFrame = styled.View`
@@ -39,10 +38,6 @@ const ArtFrame = styled.View`
   justify-content: center;
   border-radius: ${({ theme }) => theme.radii.medium}px;
   background-color: ${({ theme }) => theme.colors.surfaceElevated};
-`;
-
-const Title = styled(Text)`
-  flex-shrink: 1;
 `;
 
 const Footnote = styled.View`
@@ -54,6 +49,7 @@ const Footnote = styled.View`
 
 const ActionsButton = styled(Touchable)`
   width: 30px;
+  margin-left: -8px;
   align-self: stretch;
   align-items: center;
   justify-content: center;
@@ -70,7 +66,10 @@ interface TrackRowProps {
 }
 
 function renderFootnote(track: Track, status: TrackStatus, note?: string) {
-  if (status.state !== 'idle') return <TrackStatusLine status={status} />;
+  const isQueuedDownload =
+    status.step === 'download' && status.state === 'waiting';
+  if (status.state !== 'idle' && !isQueuedDownload)
+    return <TrackStatusLine status={status} />;
   if (note) {
     return (
       <Text variant="badge" color="accent">
@@ -107,26 +106,7 @@ function TrackRowView(props: TrackRowProps) {
           )}
         </ArtFrame>
         <Fill>
-          <Row $gap={5}>
-            <Title variant="heading" numberOfLines={1}>
-              {title}
-            </Title>
-            {track.locked && (
-              <Icon name="lock" size={16} color="textSecondary" />
-            )}
-            {track.downloadState === 'none' && !track.locked && (
-              <Icon name="cloud-outline" size={16} color="textSecondary" />
-            )}
-            {DECK_IDS.map(deckId => (
-              <DeckBadge key={deckId} deckId={deckId} trackId={track.id} />
-            ))}
-          </Row>
-          {track.source === 'imported' && artist !== null && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {artist}
-            </Text>
-          )}
-          <TrackFacts facts={track} />
+          <TrackDescription track={track} />
           <Footnote>{renderFootnote(track, status, note)}</Footnote>
         </Fill>
       </Content>

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { getTrackGroup, type TrackGroup } from '../../models/Track';
 import { searchTracks } from '../../services/library/searchTracks';
 import { sortTracks, type SortOrder } from '../../services/library/sortTracks';
@@ -11,7 +11,7 @@ export function useTrackFilter(group: TrackGroup) {
   const allTracks = useTracks();
   const [query, setQuery] = useState('');
   const [sortOrder, setSortOrder] = useState<SortOrder>('default');
-  const appliedQuery = useDeferredValue(query.trim());
+  const isSearching = query.trim() !== '';
 
   const sortedTracks = useMemo(
     () =>
@@ -22,17 +22,17 @@ export function useTrackFilter(group: TrackGroup) {
     [allTracks, group, sortOrder],
   );
   const tracks = useMemo(
-    () => searchTracks(sortedTracks, appliedQuery),
-    [sortedTracks, appliedQuery],
+    () => searchTracks(sortedTracks, query),
+    [sortedTracks, query],
   );
 
   return {
-    /** A React key that returns the list to its top for another group or order. */
-    listKey: `${group}/${sortOrder}`,
+    /** A React key that returns the list to its top for another group or order, and for a search. */
+    listKey: `${group}/${sortOrder}/${isSearching}`,
     group,
     tracks,
     query,
-    appliedQuery,
+    isSearching,
     sortOrder,
     setQuery,
     setSortOrder,

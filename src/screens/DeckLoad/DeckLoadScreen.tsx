@@ -5,11 +5,12 @@ import { TrackGroupTabs } from '../../components/tracks/TrackGroupTabs';
 import { TrackList } from '../../components/tracks/TrackList';
 import { TrackListEmptyState } from '../../components/tracks/TrackListEmptyState';
 import { TrackSearchBar } from '../../components/tracks/TrackSearchBar';
+import { useAccountServices } from '../../contexts/AccountServicesContext';
 import { useDeckLoader } from '../../hooks/library/useDeckLoader';
 import { useTrackFilter } from '../../hooks/library/useTrackFilter';
 import { useTrack } from '../../hooks/library/useTracks';
-import { getOtherDeckId } from '../../models/deck';
-import { getTrackGroup, type Track } from '../../models/Track';
+import { getOtherDeckId, type DeckId } from '../../models/deck';
+import { getTrackGroup, type Track, type TrackGroup } from '../../models/Track';
 import type { ScreenProps } from '../../navigation/routes';
 import { SCREEN_PADDING } from '../../theme/layout';
 import { getDeckLoadSections } from './deckLoadSections';
@@ -21,14 +22,21 @@ const SearchFrame = styled.View`
   padding: 12px ${SCREEN_PADDING}px 0px;
 `;
 
+/** Returns the group of the first track that is loaded on one of `deckIds`. */
+function useLoadedGroup(deckIds: DeckId[]): TrackGroup {
+  const { decks } = useAccountServices().engine;
+  const trackIds = deckIds.flatMap(
+    deckId => decks[deckId].store.getState().track?.id ?? [],
+  );
+  const track = useTrack(trackIds[0] ?? null);
+  return track ? getTrackGroup(track) : 'catalog';
+}
+
 export function DeckLoadScreen({ navigation, route }: ScreenProps<'DeckLoad'>) {
   const { deckId } = route.params;
   const otherDeckId = getOtherDeckId(deckId);
   const target = useSoundingTrack(otherDeckId);
-  const targetRecord = useTrack(target?.id ?? null);
-  const [group, setGroup] = useState(
-    targetRecord ? getTrackGroup(targetRecord) : 'catalog',
-  );
+  const [group, setGroup] = useState(useLoadedGroup([otherDeckId, deckId]));
   const filter = useTrackFilter(group);
   const { loadDecks, pendingTrackIds } = useDeckLoader();
   const { sections, notes } = useMemo(

@@ -60,7 +60,7 @@ export function LibraryList({ filter, emptyState }: LibraryListProps) {
     );
   }
 
-  const hasShortcuts = filter.group === 'own' && filter.appliedQuery === '';
+  const hasShortcuts = filter.group === 'own' && !filter.isSearching;
   return (
     <>
       <TrackList

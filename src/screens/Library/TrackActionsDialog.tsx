@@ -13,12 +13,13 @@ const Actions = styled.View`
 `;
 
 function getSummary({ artist, durationMs, key }: Track): string | undefined {
-  const parts = [
-    artist,
+  const details = [
     durationMs && formatDuration(durationMs),
     key && getKeyName(key),
-  ];
-  return parts.filter(Boolean).join(' · ') || undefined;
+  ]
+    .filter(Boolean)
+    .join(' · ');
+  return [artist, details].filter(Boolean).join('\n') || undefined;
 }
 
 interface TrackActionsDialogProps extends TrackActionHandlers {
@@ -43,7 +44,8 @@ export function TrackActionsDialog({
             {...action}
             onPress={() => {
               onClose();
-              onPress();
+              // The action can open a confirmation, and iOS presents one modal at a time.
+              requestAnimationFrame(onPress);
             }}
           />
         ))}

@@ -9,8 +9,8 @@ export function isPairSection({ key, data }: TrackSection): boolean {
 
 /** Groups the catalog by pair, unless a search or a sort order would separate the partners. */
 export function getLibrarySections(filter: TrackFilter): TrackSection[] {
-  const { group, tracks, appliedQuery, sortOrder } = filter;
-  if (group === 'own' || appliedQuery !== '' || sortOrder !== 'default') {
+  const { group, tracks, isSearching, sortOrder } = filter;
+  if (group === 'own' || isSearching || sortOrder !== 'default') {
     return [
       { key: 'all', title: formatCount(tracks.length, 'track'), data: tracks },
     ];

@@ -1,9 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 
+/** Each update renders, and background downloads share the thread with the Console. */
+const MIN_UPDATE_INTERVAL_MS = 250;
+
 export type TransferError = 'interrupted' | 'device_storage_full';
 
 export interface Transfer {
-  /** From 0 to 1, in steps of 0.01. */
+  /** From 0 to 1. */
   progress: number;
   /** Why the last attempt failed; null while an attempt is making progress. */
   error: TransferError | null;
@@ -14,15 +17,17 @@ export class TransferTracker {
   readonly store = createStore<Record<string, Transfer | undefined>>(
     () => ({}),
   );
+  private readonly updateTimesMs = new Map<string, number>();
 
   getTransfer(id: string): Transfer | undefined {
     return this.store.getState()[id];
   }
 
-  setProgress(id: string, exactProgress: number): void {
-    const progress = Math.floor(exactProgress * 100) / 100;
-    const transfer = this.getTransfer(id);
-    if (transfer?.progress === progress && transfer.error === null) return;
+  setProgress(id: string, progress: number): void {
+    const elapsedMs = Date.now() - (this.updateTimesMs.get(id) ?? 0);
+    const isRunning = this.getTransfer(id)?.error === null;
+    if (isRunning && progress < 1 && elapsedMs < MIN_UPDATE_INTERVAL_MS) return;
+    this.updateTimesMs.set(id, Date.now());
     this.store.setState({ [id]: { progress, error: null } });
   }
 

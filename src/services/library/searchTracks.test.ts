@@ -21,6 +21,7 @@ it.each([
   ['an artist and a title', ' Solene - HOUR ', ['Golden Hour']],
   ['a genre', 'house', ['Golden Hour']],
   ['a misspelled title', 'goldan hoir', ['Golden Hour']],
+  ['a title with two swapped letters', 'gloden', ['Golden Hour']],
   ['a title without its accents', 'ete', ['Été indien']],
   ['a title with another apostrophe', "don't", ['Don’t Stop 1999']],
   ['Cyrillic in another case', 'НОЧНОЙ', ['Ночной микс']],

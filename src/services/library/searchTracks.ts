@@ -8,10 +8,9 @@ export type SearchableTrack = Pick<
   'title' | 'artist' | 'genre' | 'bpm' | 'key'
 >;
 
-/** The fraction of a word's characters that may be wrong. */
-const FUZZY_THRESHOLD = 0.34;
-/** A shorter word is within one error of almost any text. */
-const MIN_FUZZY_WORD_LENGTH = 4;
+/** A shorter word would be within that many errors of almost any text. */
+const MIN_LENGTH_FOR_ONE_ERROR = 4;
+const MIN_LENGTH_FOR_TWO_ERRORS = 6;
 
 /** Records are immutable, so an entry is valid for as long as its key exists. */
 const searchTexts = new WeakMap<SearchableTrack, string>();
@@ -48,27 +47,41 @@ function filterByTempoAndKey<Item extends SearchableTrack>(
   });
 }
 
-/** Compares `word` with each distinct word once, which is cheaper than with each track's whole text. */
+/** Pigeonhole filter: text within `errorCount` edits of `word` contains one of its `errorCount + 1` pieces intact. */
+function createCandidateFilter(
+  word: string,
+  errorCount: number,
+): (text: string) => boolean {
+  const pieceLength = word.length / (errorCount + 1);
+  const pieces = Array.from({ length: errorCount + 1 }, (_, index) =>
+    word.slice(
+      Math.round(index * pieceLength),
+      Math.round((index + 1) * pieceLength),
+    ),
+  );
+  return text => pieces.some(piece => text.includes(piece));
+}
+
+/** Fuzzy matching is slow, so it runs once for each distinct word that can match, not for each track. */
 function filterBySimilarWord<Item extends SearchableTrack>(
   tracks: readonly Item[],
   word: string,
 ): Item[] {
-  const wordsByTrack = tracks.map(track =>
-    getSearchText(track).trim().split(' '),
+  const errorCount = word.length < MIN_LENGTH_FOR_TWO_ERRORS ? 1 : 2;
+  const isCandidate = createCandidateFilter(word, errorCount);
+  const candidates = tracks.filter(track => isCandidate(getSearchText(track)));
+  const candidateWords = candidates.map(track =>
+    getSearchText(track).split(' ').filter(isCandidate),
   );
-  const minLength = word.length * (1 - FUZZY_THRESHOLD);
-  const vocabulary = [...new Set(wordsByTrack.flat())].filter(
-    ({ length }) => length >= minLength,
-  );
-  const fuse = new Fuse(vocabulary, {
+  const fuse = new Fuse([...new Set(candidateWords.flat())], {
     isCaseSensitive: true,
     ignoreLocation: true,
     shouldSort: false,
-    threshold: FUZZY_THRESHOLD,
+    threshold: errorCount / word.length,
   });
   const similarWords = new Set(fuse.search(word).map(({ item }) => item));
-  return tracks.filter((_, index) =>
-    wordsByTrack[index].some(trackWord => similarWords.has(trackWord)),
+  return candidates.filter((_, index) =>
+    candidateWords[index].some(candidate => similarWords.has(candidate)),
   );
 }
 
@@ -80,7 +93,7 @@ function filterByWord<Item extends SearchableTrack>(
   const exactMatches = tracks.filter(track =>
     getSearchText(track).includes(word),
   );
-  return exactMatches.length > 0 || word.length < MIN_FUZZY_WORD_LENGTH
+  return exactMatches.length > 0 || word.length < MIN_LENGTH_FOR_ONE_ERROR
     ? exactMatches
     : filterBySimilarWord(tracks, word);
 }
