@@ -1,4 +1,6 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
+import type { ModelSettings } from '../src/worker/separation/separateMixture.js';
 
 /** These weights are licensed for personal and research use only; see docs/separation.md. */
 export const DEVELOPMENT_MODEL_PATH = fileURLToPath(
@@ -9,3 +11,11 @@ export const DEVELOPMENT_MODEL_PATH = fileURLToPath(
 export const DEVELOPMENT_MODEL_CACHE_DIRECTORY = fileURLToPath(
   new URL('../node_modules/.cache/splitwax', import.meta.url),
 );
+
+export const DEVELOPMENT_MODEL_SETTINGS: ModelSettings = {
+  modelPath: DEVELOPMENT_MODEL_PATH,
+  cacheDirectory: DEVELOPMENT_MODEL_CACHE_DIRECTORY,
+  threadCount: Number(
+    process.env.SEPARATION_THREAD_COUNT ?? availableParallelism(),
+  ),
+};

@@ -1,5 +1,4 @@
 import { mkdir } from 'node:fs/promises';
-import { availableParallelism } from 'node:os';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { STEM_NAMES } from '../../src/models/stems.js';
@@ -7,10 +6,7 @@ import { streamAudioFile } from '../../src/worker/decoding/decodeAudioFile.js';
 import { probeAudioFile } from '../../src/worker/decoding/probeAudioFile.js';
 import { separateMixture } from '../../src/worker/separation/separateMixture.js';
 import { InvalidInputError } from '../../src/worker/task.js';
-import {
-  DEVELOPMENT_MODEL_CACHE_DIRECTORY,
-  DEVELOPMENT_MODEL_PATH,
-} from '../modelPath.js';
+import { DEVELOPMENT_MODEL_SETTINGS } from '../modelPath.js';
 import { WavWriter } from './WavWriter.js';
 
 async function separateFile(
@@ -24,13 +20,10 @@ async function separateFile(
       WavWriter.open(join(outputDirectory, `${stem}.wav`)),
     ),
   );
-  const stemStream = separateMixture(streamAudioFile(inputPath), {
-    modelPath: DEVELOPMENT_MODEL_PATH,
-    cacheDirectory: DEVELOPMENT_MODEL_CACHE_DIRECTORY,
-    threadCount: Number(
-      process.env.SEPARATION_THREAD_COUNT ?? availableParallelism(),
-    ),
-  });
+  const stemStream = separateMixture(
+    streamAudioFile(inputPath),
+    DEVELOPMENT_MODEL_SETTINGS,
+  );
   for await (const stems of stemStream) {
     await Promise.all(
       STEM_NAMES.map((stem, index) => writers[index].write(stems[stem])),

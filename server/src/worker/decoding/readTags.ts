@@ -23,7 +23,7 @@ export async function readTags(
   return {
     title: normalizeText(tags?.title) ?? getTitleFromFileName(originalFileName),
     artist: normalizeText(tags?.artist),
-    genre: normalizeText(tags?.genre?.[0]),
+    genre: normalizeText(tags?.genres?.[0]),
     art,
   };
 }

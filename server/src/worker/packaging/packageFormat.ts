@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import type { PackageFile } from '../../models/manifest.js';
 
 export const PACKAGE_SAMPLE_RATE = 48000;
@@ -27,6 +27,6 @@ export function describePackageFile(
   fileName: string,
   content: Uint8Array,
 ): PackageFile {
-  const sha256 = createHash('sha256').update(content).digest('hex');
+  const sha256 = hash('sha256', content);
   return { fileName, byteCount: content.length, sha256 };
 }

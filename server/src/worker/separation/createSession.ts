@@ -9,7 +9,13 @@ export function createSession(
   options: InferenceSession.SessionOptions,
 ): Promise<InferenceSession> {
   return InferenceSession.create(modelPath, {
-    extra: { session: { set_denormal_as_zero: '1' } },
+    extra: {
+      session: {
+        set_denormal_as_zero: '1',
+        // An idle thread sleeps, which leaves its core to the encoders and the API.
+        intra_op: { allow_spinning: '0' },
+      },
+    },
     // A memory pattern reserves a second copy of the intermediate tensors.
     enableMemPattern: false,
     ...options,
