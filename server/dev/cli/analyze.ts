@@ -1,13 +1,16 @@
 import { basename, resolve } from 'node:path';
 import { MixtureAnalyzer } from '../../src/worker/analysis/MixtureAnalyzer.js';
 import { streamAudioFile } from '../../src/worker/decoding/decodeAudioFile.js';
+import { UPLOAD_FORMATS } from '../../src/worker/decoding/ffmpeg.js';
 import { readTags } from '../../src/worker/decoding/readTags.js';
 import { SAMPLE_RATE } from '../../src/worker/pcm.js';
+
+const FORMATS = [...UPLOAD_FORMATS, 'ogg'];
 
 async function analyzeFile(path: string) {
   const analyzer = new MixtureAnalyzer();
   let frameCount = 0;
-  for await (const chunk of streamAudioFile(path)) {
+  for await (const chunk of streamAudioFile(path, { formats: FORMATS })) {
     analyzer.write(chunk);
     frameCount += chunk[0].length;
   }

@@ -28,7 +28,7 @@ export class MixtureAnalyzer {
   private readonly chromaExtractor = new ChromaExtractor();
 
   write(chunk: StereoPcm): void {
-    const samples = this.halfRateDecimator.process(downmixToMono(...chunk));
+    const samples = this.halfRateDecimator.process(...chunk);
     this.bandExtractor.write(samples);
     this.chromaExtractor.write(this.quarterRateDecimator.process(samples));
   }
@@ -54,12 +54,4 @@ export class MixtureAnalyzer {
         measureGridFit(onsets, downbeatSec, beatSec) >= MIN_GRID_FIT,
     };
   }
-}
-
-function downmixToMono(left: Float32Array, right: Float32Array): Float32Array {
-  const mono = new Float32Array(left.length);
-  for (let frame = 0; frame < mono.length; frame++) {
-    mono[frame] = (left[frame] + right[frame]) / 2;
-  }
-  return mono;
 }

@@ -22,7 +22,7 @@ const PULSES_PER_BEAT = [0.5, 1, 2, 4];
 /** Adjacent candidates drift this far apart over the whole track. */
 const SEARCH_STEP_BEATS = 1 / 16;
 const MAX_SEARCH_STEP_BPM = 0.1;
-const REFINEMENT_STEP_COUNT = 16;
+const REFINEMENT_STEP_COUNT = 8;
 const MAX_ROUNDING_DRIFT_SEC = 0.015;
 
 export interface Tempo {

@@ -40,17 +40,28 @@ export class PowerSpectrogram {
   }
 
   private emitFrame(): void {
-    const { buffer, window, spectrum, powers } = this;
-    for (let index = 0; index < buffer.length; index++) {
-      spectrum[index] = buffer[index] * window[index];
-    }
-    this.fft.forward(spectrum, spectrum);
-    powers[0] = spectrum[0] * spectrum[0];
-    for (let bin = 1; bin < powers.length; bin++) {
-      const real = spectrum[2 * bin];
-      const imaginary = spectrum[2 * bin + 1];
-      powers[bin] = real * real + imaginary * imaginary;
-    }
-    this.onFrame(powers);
+    applyWindow(this.buffer, this.window, this.spectrum);
+    this.fft.forward(this.spectrum, this.spectrum);
+    computePowers(this.spectrum, this.powers);
+    this.onFrame(this.powers);
+  }
+}
+
+function applyWindow(
+  samples: Float32Array,
+  window: Float32Array,
+  output: Float32Array,
+): void {
+  for (let index = 0; index < output.length; index++) {
+    output[index] = samples[index] * window[index];
+  }
+}
+
+function computePowers(spectrum: Float32Array, powers: Float32Array): void {
+  powers[0] = spectrum[0] * spectrum[0];
+  for (let bin = 1; bin < powers.length; bin++) {
+    const real = spectrum[2 * bin];
+    const imaginary = spectrum[2 * bin + 1];
+    powers[bin] = real * real + imaginary * imaginary;
   }
 }
