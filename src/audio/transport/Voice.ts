@@ -53,7 +53,9 @@ export abstract class Voice<Source extends QueueSource | BufferSource> {
     this.cancelFadeOut();
     this.fadeOutStartFrame = Math.max(frame, this.fadeInEndFrame);
     this.scheduleFade(this.fadeOutStartFrame, fadeFrames, 0);
-    this.stopSources(this.fadeOutStartFrame + fadeFrames);
+    // In the quantum in which it stops, the rate signal reaches only one of the sources.
+    const silenceFrame = this.fadeOutStartFrame + fadeFrames;
+    this.stopSources(Math.ceil(silenceFrame / QUANTUM_FRAMES) * QUANTUM_FRAMES);
   }
 
   isSoundingAt(frame: number): boolean {
