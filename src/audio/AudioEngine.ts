@@ -8,9 +8,10 @@ import { connectEffects } from './deck/connectEffects';
 import { createDeckStore } from './deck/createDeckStore';
 import { Deck } from './deck/Deck';
 import { DeckPair } from './deck/DeckPair';
+import { isDeckActive } from './deck/DeckState';
+import type { Effects } from './effects/Effects';
 import { Mashup } from './Mashup';
 import { Mixer } from './mixer/Mixer';
-import type { Effects } from './effects/Effects';
 import { AuditionPlayer } from './players/AuditionPlayer';
 import { PrepPlayer } from './players/PrepPlayer';
 import { Recorder } from './recording/Recorder';
@@ -120,10 +121,9 @@ export class AudioEngine {
   }
 
   private publishState(): void {
-    const isAnyDeckPlaying = Object.values(this.decks).some(({ store }) => {
-      const { isPlaying, isCueHeld, isScratching } = store.getState();
-      return isPlaying || isCueHeld || isScratching;
-    });
+    const isAnyDeckPlaying = Object.values(this.decks).some(({ store }) =>
+      isDeckActive(store.getState()),
+    );
     if (isAnyDeckPlaying !== this.store.getState().isAnyDeckPlaying)
       this.store.setState({ isAnyDeckPlaying });
   }
@@ -131,7 +131,8 @@ export class AudioEngine {
   /** The players share the preview bus, so starting one of them or a deck stops the others. */
   private coordinatePlayers(): void {
     const { audition, prepPlayer, recorder } = this;
-    this.watchPlayback(this, state => state.isAnyDeckPlaying);
+    for (const deck of Object.values(this.decks))
+      this.watchPlayback(deck, isDeckActive);
     this.watchPlayback(audition, state => state.status === 'playing');
     this.watchPlayback(prepPlayer, state => state.isPlaying);
     this.watchPlayback(recorder.player, state => state.status === 'playing');

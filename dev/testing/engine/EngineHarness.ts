@@ -83,11 +83,32 @@ export class EngineHarness {
     return concatenatePcm(parts);
   }
 
+  /** Routes the stems straight to the output, which renders a long test several times faster. */
+  bypassMixer(): void {
+    const { mixer } = this.engine;
+    const output = this.backend.createGain(HEADROOM_GAIN);
+    mixer.dispose();
+    output.connect(this.backend.destination);
+    for (const { stemInputs } of Object.values(mixer.channels)) {
+      for (const input of Object.values(stemInputs)) input.connect(output);
+    }
+  }
+
   /** Replaces the engine with one that has the same stored settings. */
   async restartEngine(): Promise<void> {
     this.engine.dispose();
     await this.render(0.2);
     this.engine = this.createEngine();
+  }
+
+  /** Returns the live native heap, which holds all PCM, after a garbage collection. Needs `--expose-gc`. */
+  async measureMemoryMb(): Promise<number> {
+    // Finalizers run after a collection, and the audio thread then hands the nodes to a destructor thread.
+    for (let index = 0; index < 3; index++) {
+      globalThis.gc?.();
+      await this.render(0.05);
+    }
+    return this.host.getAllocatedBytes() / 1e6;
   }
 
   async close(): Promise<void> {

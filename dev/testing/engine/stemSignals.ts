@@ -1,4 +1,5 @@
 import { SAMPLE_RATE } from '../../../src/audio/graph/time';
+import type { PcmSource } from '../../../src/audio/streaming/PcmSource';
 import type { BeatGrid } from '../../../src/models/beatGrid';
 import {
   mapStems,
@@ -72,4 +73,17 @@ export function createPulses(
     );
   };
   return { [stem]: getSample };
+}
+
+/** Returns a source that has `signals` on both channels. */
+export function createSignalSource(signals: StemSignals): PcmSource {
+  return {
+    hasFrames: () => true,
+    readFrames(stem, startFrame, [left, right]) {
+      left.forEach(
+        (_, index) => (left[index] = signals[stem]?.(startFrame + index) ?? 0),
+      );
+      right.set(left);
+    },
+  };
 }

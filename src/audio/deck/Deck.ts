@@ -91,12 +91,15 @@ export class Deck {
     });
   }
 
-  /** Turns SYNC off. */
+  /** Turns SYNC off. A tempo that SYNC has left beyond the fader's range can only move toward that range. */
   setTempoPct(tempoPct: number): void {
+    const currentPct = this.store.getState().tempoPct;
+    const minPct = Math.min(-TEMPO_RANGE_PCT, currentPct);
+    const maxPct = Math.max(TEMPO_RANGE_PCT, currentPct);
     this.runCommand(({ tempo }, frame) => {
       tempo.setTempoPct(
         frame,
-        clampControl('tempoPct', tempoPct, -TEMPO_RANGE_PCT, TEMPO_RANGE_PCT),
+        clampControl('tempoPct', tempoPct, minPct, maxPct),
       );
       this.pair.sync.disengage(this.id);
     });

@@ -57,6 +57,11 @@ export const EMPTY_TRACK_STATE: Omit<
   pendingMarkId: null,
 };
 
+/** Also true while the cue button or the platter is held. */
+export function isDeckActive(state: DeckState): boolean {
+  return state.isPlaying || state.isCueHeld || state.isScratching;
+}
+
 /** Returns track time per real time at the deck's tempo. */
 export function getTempoRate({ tempoPct }: DeckState): number {
   return 1 + tempoPct / 100;

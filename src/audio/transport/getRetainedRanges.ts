@@ -29,7 +29,10 @@ export function getRetainedRanges(
 ): FrameRange[] {
   const spanFrames = [
     currentFrame,
-    ...timeline.getSpansAfter(currentFrame).map(span => span.startFrame),
+    ...timeline
+      .getSpansAfter(currentFrame)
+      .filter(span => span.motion !== 'stopped')
+      .map(span => span.startFrame),
   ];
   const trackFrame = timeline.getTrackFrame(currentFrame);
   return [
