@@ -36,3 +36,8 @@ body,
 * {
   scrollbar-width: none;
 }
+
+/* A phone moves a transformed view without redrawing it; a browser needs this hint to do the same. */
+[style*='transform'] {
+  will-change: transform;
+}
