@@ -65,7 +65,10 @@ export function ScrollingWaveform({
 
   return (
     <Viewport style={{ width, height }}>
-      <Animated.View style={[StyleSheet.absoluteFill, scrollStyle]}>
+      <Animated.View
+        testID="waveform-scroller"
+        style={[StyleSheet.absoluteFill, scrollStyle]}
+      >
         {tileIndexes.map(tileIndex => (
           <WaveformTile
             key={tileIndex}

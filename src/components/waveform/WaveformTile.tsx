@@ -75,11 +75,6 @@ export const WaveformTile = memo(function WaveformTileContent({
   return (
     <Frame style={{ left: tileIndex * TILE_WIDTH }}>
       <Svg width={TILE_WIDTH + TILE_OVERLAP} height={height}>
-        <Path
-          d={createLinesPath(beatXs, height)}
-          stroke={colors.textSecondary}
-          strokeOpacity={0.55}
-        />
         <G transform={`scale(1 ${1 / PATH_UNITS_PER_POINT})`}>
           {shapes.map(({ stem, path }) => (
             <Path
@@ -93,6 +88,11 @@ export const WaveformTile = memo(function WaveformTileContent({
             />
           ))}
         </G>
+        <Path
+          d={createLinesPath(beatXs, height)}
+          stroke={colors.text}
+          strokeOpacity={0.4}
+        />
         <Path
           d={createLinesPath(barXs, height)}
           stroke={colors.text}

@@ -30,7 +30,7 @@ export function ConsoleScreen() {
   const isLandscape = width > height;
   return (
     <Background>
-      <Fill style={margins} onLayout={onLayout}>
+      <Fill testID="console-safe-area" style={margins} onLayout={onLayout}>
         <ConsoleProvider width={width} height={height}>
           {isLandscape && <ConsoleSections />}
         </ConsoleProvider>

@@ -5,8 +5,14 @@ import { THEMES } from '../../../theme/themes';
 const { fonts } = THEMES.dark;
 
 const variants = StyleSheet.create({
-  title: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 19 },
+  title: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 19 },
   name: { fontFamily: fonts.condensed, fontSize: 13, lineHeight: 15 },
+  smallName: {
+    fontFamily: fonts.condensed,
+    fontSize: 10,
+    lineHeight: 12,
+    letterSpacing: -0.2,
+  },
   caption: { fontFamily: fonts.condensed, fontSize: 11, lineHeight: 14 },
   message: { fontFamily: fonts.medium, fontSize: 14, lineHeight: 17 },
   label: {

@@ -30,7 +30,12 @@ export function DeckSection({ deckId }: DeckProps) {
       </MirroredRow>
       <MarkRow style={{ height: markRowHeight }}>
         {VISIBLE_MARK_INDEXES.map(markIndex => (
-          <MarkPad key={markIndex} deckId={deckId} markIndex={markIndex} />
+          <MarkPad
+            key={markIndex}
+            deckId={deckId}
+            markIndex={markIndex}
+            width={deckWidth / VISIBLE_MARK_INDEXES.length}
+          />
         ))}
       </MarkRow>
     </View>

@@ -3,16 +3,29 @@ import { useTheme } from 'styled-components/native';
 import { useAccountServices } from '../../../contexts/AccountServicesContext';
 import { useDeckState, useIsDeckReady } from '../../../hooks/audio/useEngine';
 import { Blink } from '../controls/Blink';
+import type { ConsoleTextVariant } from '../controls/ConsoleText';
 import { Pad } from '../controls/Pad';
 import { getDeckColor, type DeckProps } from '../deckStyles';
 
 const PENDING_BLINK_PERIOD_MS = 340;
+const BORDER_AND_INSET_WIDTH = 8;
+
+/** Returns the largest text in which the longest word of `name` is likely to fit. */
+function getNameVariant(name: string, padWidth: number): ConsoleTextVariant {
+  const wordLengths = name.split(' ').map(word => word.length);
+  const characterWidth =
+    (padWidth - BORDER_AND_INSET_WIDTH) / Math.max(...wordLengths);
+  if (characterWidth >= 7) return 'name';
+  return characterWidth >= 5.5 ? 'caption' : 'smallName';
+}
+
+interface MarkPadProps extends DeckProps {
+  markIndex: number;
+  width: number;
+}
 
 /** Triggers a mark, or adds one at the playhead if the slot is empty. The first mark, where MIX starts, is outlined. */
-export function MarkPad({
-  deckId,
-  markIndex,
-}: DeckProps & { markIndex: number }) {
+export function MarkPad({ deckId, markIndex, width }: MarkPadProps) {
   const { colors } = useTheme();
   const { engine, library } = useAccountServices();
   const deck = engine.decks[deckId];
@@ -44,7 +57,7 @@ export function MarkPad({
     <Pad
       label={`Deck ${deckId} mark ${mark.name}${isPending ? ', waiting for the beat' : ''}`}
       text={mark.name}
-      textVariant="name"
+      textVariant={getNameVariant(mark.name, width)}
       color={color}
       variant={markIndex === 0 || isPending ? 'outlined' : 'neutral'}
       pressedVariant="filled"

@@ -6,9 +6,10 @@ import { useDeckState, useEngine } from '../../../hooks/audio/useEngine';
 import { useSampledState } from '../../../hooks/audio/useSampledState';
 import { getDeckColor, type DeckProps } from '../deckStyles';
 import type { PlatterZone } from './usePlatterGesture';
-import { PLATTER_VIEW_BOX } from './VinylDisc';
+import { PLATTER_VIEW_BOX, PLATTER_VIEW_BOX_SIZE } from './VinylDisc';
 
 const RING_RADIUS = 97;
+const RING_WIDTH_POINTS = 3;
 const MAX_ANGLE_DEG = 359;
 
 interface ProgressRingProps extends DeckProps {
@@ -37,7 +38,7 @@ export function ProgressRing({ deckId, size, touchedZone }: ProgressRingProps) {
       height={size}
       viewBox={PLATTER_VIEW_BOX}
       fill="none"
-      strokeWidth={3.5}
+      strokeWidth={(RING_WIDTH_POINTS * PLATTER_VIEW_BOX_SIZE) / size}
     >
       {touchedZone === 'top' && (
         <Circle r={84} fill={color} fillOpacity={0.1} />

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { createArcPath } from '../../../components/controls/arcPath';
 
+export const PLATTER_VIEW_BOX_SIZE = 200;
 export const PLATTER_VIEW_BOX = '-100 -100 200 200';
 
 const DISC_RADIUS = 92;
@@ -38,7 +39,7 @@ export const VinylDisc = memo(function VinylDiscContent({
       viewBox={PLATTER_VIEW_BOX}
     >
       <Circle r={DISC_RADIUS} fill={DISC_COLOR} stroke={EDGE_COLOR} />
-      <G fill="#dfeaf5" fillOpacity={0.011}>
+      <G fill="#dfeaf5" fillOpacity={0.014}>
         {HIGHLIGHT_PATHS.map(path => (
           <Path key={path} d={path} />
         ))}

@@ -9,7 +9,7 @@ import { TrackSummary } from './TrackSummary';
 
 const Summary = styled(Fill)`
   justify-content: center;
-  margin: 0px 6px;
+  margin: 0px 8px;
 `;
 
 export function DeckHeader({ deckId }: DeckProps) {

@@ -10,12 +10,12 @@ import { ConsoleText } from '../controls/ConsoleText';
 import { getHintAnchor } from './getHintAnchor';
 import { dismissHints, HINT_NAMES, type HintName } from './hintStore';
 
-const CALLOUT_WIDTH = 232;
+const CALLOUT_WIDTH = 198;
 const ARROW_SIZE = 12;
 
 const HINT_MESSAGES: Record<HintName, string> = {
   play: 'Press play to start the track',
-  mute: 'Tap a layer to drop it out. Tap again to bring it back.',
+  mute: 'Tap a layer to drop it out or bring it back',
   solo: 'Hold a layer to hear it alone',
   transition: 'Press MIX to blend into the other deck',
 };

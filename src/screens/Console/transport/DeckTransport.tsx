@@ -20,10 +20,7 @@ export function DeckTransport({ deckId }: DeckProps) {
   const { hintStore } = useConsole();
   const showNotice = useNotice();
   const isReady = useIsDeckReady(deckId);
-  const isPlaying = useDeckState(
-    deckId,
-    state => state.isPlaying && !state.isCueHeld,
-  );
+  const isPlaying = useDeckState(deckId, state => state.isPlaying);
   const isSynced = useDeckState(deckId, state => state.isSynced);
   const padProps = { color: getDeckColor(deckId), isDisabled: !isReady };
 

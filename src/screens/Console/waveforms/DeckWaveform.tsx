@@ -31,8 +31,9 @@ const PlayheadLine = styled.View`
   position: absolute;
   top: -1px;
   bottom: 0px;
+  left: 50%;
   width: 2px;
-  align-self: center;
+  margin-left: -1px;
   background-color: ${({ theme }) => theme.colors.error};
 `;
 

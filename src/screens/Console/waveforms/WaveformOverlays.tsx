@@ -70,6 +70,7 @@ export function WaveformOverlays({
     <>
       {loop && (
         <LoopRegion
+          testID="loop-region"
           $color={color}
           style={{
             left: loop.startMs * pointsPerMs,
