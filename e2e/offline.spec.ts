@@ -2,7 +2,6 @@ import {
   createAccount,
   getButton,
   getHeading,
-  getText,
   LANDSCAPE_VIEWPORT,
   pressButton,
   setOutcomes,

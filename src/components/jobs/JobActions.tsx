@@ -4,7 +4,7 @@ import { useAccountServices } from '../../contexts/AccountServicesContext';
 import { useConfirm } from '../../contexts/OverlayContext';
 import { formatCount } from '../../formatting/values';
 import { useLatestRef } from '../../hooks/useLatestRef';
-import { isJobRetryable, type Job } from '../../models/Job';
+import type { Job } from '../../models/Job';
 import type { LibraryServices } from '../../services/library/createLibraryServices';
 import { Row } from '../../theme/layout';
 import { Button } from '../Button';

@@ -44,7 +44,7 @@ interface TrackListProps {
   /** By track id. */
   notes?: ReadonlyMap<string, string>;
   header?: ReactElement;
-  emptyState: ReactElement;
+  emptyState?: ReactElement;
   renderSectionAction?(section: TrackSection): ReactNode;
   onPressTrack(track: Track): void;
   /** Must keep its identity between renders, or every row renders again. */

@@ -1,8 +1,15 @@
 import { useAccountServices } from '../../contexts/AccountServicesContext';
+import { useConfirm } from '../../contexts/OverlayContext';
+import { formatCount } from '../../formatting/values';
 import { useAudition } from '../../hooks/library/useAudition';
 import { isJobRetryable, type Job } from '../../models/Job';
 import { isTrackReady, type ReadyTrack, type Track } from '../../models/Track';
 import { IconButton } from '../IconButton';
+
+interface TrackRowButtonProps {
+  track: Track;
+  job: Job | undefined;
+}
 
 function AuditionButton({ track }: { track: ReadyTrack }) {
   const { isActive, isDownloading, toggleAudition } = useAudition(track);
@@ -17,37 +24,42 @@ function AuditionButton({ track }: { track: ReadyTrack }) {
   );
 }
 
-interface TrackRowButtonProps {
-  track: Track;
-  job: Job | undefined;
-}
-
-/** Auditions a ready track, or retries one that failed. */
-export function TrackRowButton({ track, job }: TrackRowButtonProps) {
+function RetryButton({ track, job }: TrackRowButtonProps) {
   const { jobSubmitter } = useAccountServices().library;
-  if (isTrackReady(track)) return <AuditionButton track={track} />;
+  const confirm = useConfirm();
 
-  const canRetry = job ? isJobRetryable(job) : track.status === 'uploading';
-  if (!canRetry) {
-    return (
-      <IconButton
-        icon="play"
-        label={`Play ${track.title}`}
-        variant="neutral"
-        disabled
-      />
-    );
+  async function retryTrack() {
+    if (!job) return jobSubmitter.submitSeparation(track.id);
+    const isConfirmed =
+      job.creditCost === 0 ||
+      (await confirm({
+        title: `Retry for ${formatCount(job.creditCost, 'credit')}?`,
+        confirmLabel: 'Retry',
+      }));
+    if (isConfirmed) jobSubmitter.retryJob(job);
   }
+
   return (
     <IconButton
       icon="refresh"
       label={`Retry ${track.title}`}
       variant="accent"
-      onPress={() =>
-        job
-          ? jobSubmitter.retryJob(job)
-          : jobSubmitter.submitSeparation(track.id)
-      }
+      onPress={retryTrack}
+    />
+  );
+}
+
+/** Auditions a ready track, or retries one that failed. */
+export function TrackRowButton({ track, job }: TrackRowButtonProps) {
+  if (isTrackReady(track)) return <AuditionButton track={track} />;
+  const canRetry = job ? isJobRetryable(job) : track.status === 'uploading';
+  if (canRetry) return <RetryButton track={track} job={job} />;
+  return (
+    <IconButton
+      icon="play"
+      label={`Play ${track.title}`}
+      variant="neutral"
+      disabled
     />
   );
 }

@@ -28,8 +28,12 @@ function useRefreshQuery(
   refreshRecords: () => Promise<void>,
   pollIntervalMs: number | false,
 ) {
+  const { trackStore } = useAccountServices().library;
   return useQuery({
     queryKey,
+    // A query without data forgets its error on each attempt, which would make the banner flicker.
+    initialData: () => (trackStore.getState().size > 0 ? null : undefined),
+    initialDataUpdatedAt: 0,
     queryFn: () => refreshRecords().then(() => null),
     // Without this list a caller that reads no property would render on every poll.
     notifyOnChangeProps: ['status', 'isPaused'],

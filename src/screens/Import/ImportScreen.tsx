@@ -5,8 +5,10 @@ import { Dialog } from '../../components/Dialog';
 import { JobCard } from '../../components/jobs/JobCard';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { ConnectionBanner } from '../../components/tracks/ConnectionBanner';
 import { ERROR_MESSAGES } from '../../formatting/errorMessages';
 import { useJobs } from '../../hooks/library/useJobs';
+import { useJobsQuery } from '../../hooks/library/useLibraryQueries';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isJobActive, type Job } from '../../models/Job';
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,6 +28,7 @@ function useCurrentImports(): Job[] {
 
 export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   const jobs = useCurrentImports();
+  const jobsQuery = useJobsQuery();
   const isOnline = useIsOnline();
   const { status, chooseFile } = useFileImport();
 
@@ -43,7 +46,12 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
         />
       }
     >
-      {!isOnline && (
+      {isOnline ? (
+        <ConnectionBanner
+          query={jobsQuery}
+          consequence="Imports will carry on when you reconnect."
+        />
+      ) : (
         <Banner tone="offline" message={ERROR_MESSAGES.server_unreachable} />
       )}
       <SeparationUsage />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { JobCard } from '../../components/jobs/JobCard';
 import {
   TrackList,
   type TrackSection,
@@ -10,9 +11,11 @@ import {
   useDeckLoader,
   type DeckAssignment,
 } from '../../hooks/library/useDeckLoader';
+import { useTracklessJobs } from '../../hooks/library/useJobs';
 import type { TrackFilter } from '../../hooks/library/useTrackFilter';
 import { DECK_IDS } from '../../models/deck';
 import { isCatalogTrack, type Track } from '../../models/Track';
+import { Column } from '../../theme/layout';
 import { getLibrarySections, isPairSection } from './librarySections';
 import { LibraryShortcuts } from './LibraryShortcuts';
 import { LoadPairButton } from './LoadPairButton';
@@ -27,6 +30,7 @@ export function LibraryList({ filter, emptyState }: LibraryListProps) {
   const navigation = useNavigation();
   const showToast = useToast();
   const { loadDecks, pendingTrackIds } = useDeckLoader();
+  const tracklessJobs = useTracklessJobs();
   const [selectedTrack, setSelectedTrack] = useState<Track | null>(null);
 
   async function openInConsole(assignments: DeckAssignment[]) {
@@ -60,15 +64,25 @@ export function LibraryList({ filter, emptyState }: LibraryListProps) {
     );
   }
 
-  const hasShortcuts = filter.group === 'own' && !filter.isSearching;
+  const hasHeader = filter.group === 'own' && !filter.isSearching;
+  const header = (
+    <Column>
+      <LibraryShortcuts />
+      {tracklessJobs.map(job => (
+        <JobCard key={job.id} job={job} />
+      ))}
+    </Column>
+  );
   return (
     <>
       <TrackList
         key={filter.listKey}
         sections={getLibrarySections(filter)}
         pendingTrackIds={pendingTrackIds}
-        header={hasShortcuts ? <LibraryShortcuts /> : undefined}
-        emptyState={emptyState}
+        header={hasHeader ? header : undefined}
+        emptyState={
+          hasHeader && tracklessJobs.length > 0 ? undefined : emptyState
+        }
         renderSectionAction={renderLoadPairButton}
         onPressTrack={openTrack}
         onOpenActions={setSelectedTrack}

@@ -29,6 +29,7 @@ export function LibraryScreen({ navigation, route }: ScreenProps<'Library'>) {
   const checkImportAllowed = useImportGuard();
   useJobPolling();
 
+  const hasRows = filter.tracks.length > 0;
   const setGroup = (tab: TrackGroup) => navigation.setParams({ tab });
   function openTrackSource(routeName: 'Import' | 'Generate') {
     // The user returns to the tab that holds the new track.
@@ -64,9 +65,9 @@ export function LibraryScreen({ navigation, route }: ScreenProps<'Library'>) {
     >
       <Controls>
         <TrackGroupTabs value={filter.group} onChange={setGroup} />
-        <TrackSearchBar filter={filter} />
+        {(hasRows || filter.query !== '') && <TrackSearchBar filter={filter} />}
         <SessionExpiredBanner />
-        {filter.tracks.length > 0 && (
+        {hasRows && (
           <ConnectionBanner
             query={tracksQuery}
             consequence="Your downloads still play."
