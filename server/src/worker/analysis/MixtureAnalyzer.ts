@@ -11,7 +11,7 @@ import { OnsetEnvelope } from './OnsetEnvelope.js';
 import { estimateTempo } from './tempo.js';
 
 const MIN_PULSE_CLARITY = 0.1;
-const MIN_GRID_FIT = 0.8;
+const MIN_GRID_FIT = 0.7;
 /** A downbeat that is measured this little before the first sample is on it. */
 const START_TOLERANCE_SEC = 0.006;
 

@@ -6,10 +6,10 @@ const PHASE_STEP_SEC = 0.001;
 const PEAK_RADIUS_BEATS = 1 / 8;
 const MIN_RELATIVE_STRENGTH = 0.5;
 
-const SIXTEENTHS_PER_BEAT = 4;
+const EIGHTHS_PER_BEAT = 2;
 /** Four bars. */
-const SIXTEENTHS_PER_SEGMENT = 64;
-const SHIFT_COUNT = 32;
+const EIGHTHS_PER_SEGMENT = 32;
+const SHIFT_COUNT = 64;
 const GRID_TOLERANCE_SEC = 0.015;
 
 export interface BeatPhase {
@@ -43,27 +43,27 @@ export function findBeatPhases(
   );
 }
 
-/** Returns the fraction of four-bar segments whose onsets fall on the grid's sixteenth notes. */
+/** Returns the fraction of four-bar segments whose onsets fall on the grid's eighth notes. */
 export function measureGridFit(
   onsets: OnsetEnvelope,
   firstBeatSec: number,
   beatSec: number,
 ): number {
-  const sixteenthSec = beatSec / SIXTEENTHS_PER_BEAT;
-  const segmentSec = SIXTEENTHS_PER_SEGMENT * sixteenthSec;
+  const eighthSec = beatSec / EIGHTHS_PER_BEAT;
+  const segmentSec = EIGHTHS_PER_SEGMENT * eighthSec;
   const segmentCount = Math.floor(
     (onsets.durationSec - firstBeatSec) / segmentSec,
   );
   const shiftsSec = createRange(SHIFT_COUNT).map(
-    index => (index / SHIFT_COUNT - 0.5) * sixteenthSec,
+    index => (index / SHIFT_COUNT - 0.5) * eighthSec,
   );
   const alignedSegments = createRange(segmentCount).filter(segment => {
     const startSec = firstBeatSec + segment * segmentSec;
     const bestShiftSec = findMaxBy(shiftsSec, shiftSec =>
       onsets.computeCombMean(
         startSec + shiftSec,
-        sixteenthSec,
-        SIXTEENTHS_PER_SEGMENT,
+        eighthSec,
+        EIGHTHS_PER_SEGMENT,
       ),
     );
     return Math.abs(bestShiftSec) <= GRID_TOLERANCE_SEC;
