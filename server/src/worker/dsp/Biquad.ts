@@ -56,11 +56,19 @@ export class Biquad {
     return output;
   }
 
-  /** Filters `samples` in place. */
+  /** Filters `samples` in place. Faster than `processSample`, because the state stays in registers. */
   processBlock(samples: Float32Array): void {
+    const { b0, b1, b2, a1, a2 } = this;
+    let { state1, state2 } = this;
     for (let index = 0; index < samples.length; index++) {
-      samples[index] = this.processSample(samples[index]);
+      const input = samples[index];
+      const output = b0 * input + state1;
+      state1 = b1 * input - a1 * output + state2;
+      state2 = b2 * input - a2 * output;
+      samples[index] = output;
     }
+    this.state1 = state1;
+    this.state2 = state2;
   }
 }
 
