@@ -51,7 +51,7 @@ export function TextField({
 }: TextFieldProps) {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const focusOutline = isFocused ? 'accent' : 'surface';
+  const focusOutline = isFocused ? 'accent' : 'surfaceElevated';
   const note = error ?? hint;
   return (
     <Column $gap={6}>
