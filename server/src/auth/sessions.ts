@@ -1,5 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Database } from '../db/database.js';
 import { sessions } from '../db/schema.js';
 import { ApiError } from '../http/ApiError.js';
@@ -10,8 +10,18 @@ import { getUser } from './users.js';
 const TOKEN_BYTE_COUNT = 32;
 const SESSION_LIFETIME_MS = 180 * 24 * 60 * 60_000;
 
+function deleteExpiredSessions(database: Database, userId: string): void {
+  database
+    .delete(sessions)
+    .where(
+      and(eq(sessions.userId, userId), lte(sessions.expiresAt, new Date())),
+    )
+    .run();
+}
+
 export function createSession(database: Database, userId: string): Session {
   const user = getUser(database, userId);
+  deleteExpiredSessions(database, userId);
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
   const expiresAt = new Date(Date.now() + SESSION_LIFETIME_MS);
   database

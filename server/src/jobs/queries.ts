@@ -20,7 +20,21 @@ const MAX_LISTED_JOB_COUNT = 100;
 
 const otherJobs = alias(jobs, 'other_jobs');
 
-function presentJob(row: JobRow): Job {
+/** Clients poll these queries, so they read only the columns that a response needs. */
+const PRESENTED_COLUMNS = {
+  id: jobs.id,
+  type: jobs.type,
+  trackId: jobs.trackId,
+  status: jobs.status,
+  stage: jobs.stage,
+  progress: jobs.progress,
+  creditCost: jobs.creditCost,
+  error: jobs.error,
+  request: jobs.request,
+  createdAt: jobs.createdAt,
+};
+
+function presentJob(row: Pick<JobRow, keyof typeof PRESENTED_COLUMNS>): Job {
   const generation = row.request?.type === 'generate' ? row.request : null;
   return {
     id: row.id,
@@ -39,7 +53,7 @@ function presentJob(row: JobRow): Job {
 
 export function getJob(database: Database, userId: string, jobId: string): Job {
   const row = database
-    .select()
+    .select(PRESENTED_COLUMNS)
     .from(jobs)
     .where(and(eq(jobs.id, jobId), eq(jobs.userId, userId)))
     .get();
@@ -58,7 +72,7 @@ export function listJobs(database: Database, userId: string): Job[] {
       ),
     );
   return database
-    .select()
+    .select(PRESENTED_COLUMNS)
     .from(jobs)
     .where(and(eq(jobs.userId, userId), notExists(retries)))
     .orderBy(desc(jobs.sequenceNumber))

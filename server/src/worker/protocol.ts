@@ -66,7 +66,10 @@ export async function executeTask(
 }
 
 function sendMessage(message: WorkerMessage): void {
-  process.send?.(message);
+  // A busy worker learns of its parent's exit from a failed send, before the `disconnect` event.
+  process.send?.(message, (error: Error | null) => {
+    if (error) process.exit();
+  });
 }
 
 /** Runs the tasks that the parent process sends, until the parent exits. */

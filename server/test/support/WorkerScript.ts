@@ -1,10 +1,5 @@
 import { fork } from 'node:child_process';
-import {
-  appendFileSync,
-  readFileSync,
-  renameSync,
-  writeFileSync,
-} from 'node:fs';
+import { appendFileSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { LocalDispatcher } from '../../src/jobs/dispatch/LocalDispatcher.js';
 
@@ -12,11 +7,13 @@ import { LocalDispatcher } from '../../src/jobs/dispatch/LocalDispatcher.js';
 export class WorkerScript {
   constructor(readonly directory) {}
 
-  /** `action` is pause, block, crash or fillDisk. Without arguments, tasks run normally. */
-  setFault(action?, stage = 'rendering') {
-    const faultPath = path.join(this.directory, 'fault');
-    writeFileSync(`${faultPath}.new`, action ? `${stage} ${action}` : '');
-    renameSync(`${faultPath}.new`, faultPath);
+  /** `action` is pause, block, crash or fillDisk. */
+  setFault(action, stage) {
+    writeFileSync(path.join(this.directory, 'fault'), `${stage} ${action}`);
+  }
+
+  clearFault() {
+    rmSync(path.join(this.directory, 'fault'));
   }
 
   getFaultAction(currentStage) {

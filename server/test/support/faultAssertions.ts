@@ -1,4 +1,5 @@
 import { expect } from 'vitest';
+import { createClient } from './ApiClient.js';
 import { listMediaEntries } from './files.js';
 import { waitUntil } from './waitUntil.js';
 
@@ -10,12 +11,19 @@ export async function startBothJobs(client) {
   };
 }
 
-export function waitForFaultedPids(script, pidCount) {
-  return waitUntil(() => {
-    const pids = script.listFaultedPids();
-    expect(pids).toHaveLength(pidCount);
+/** Starts both jobs for a new user, and waits until their workers pause at `stage`. Later tasks run normally. */
+export async function startPausedJobs(server, script, stage) {
+  const client = await createClient(server, { credits: 10 });
+  const earlierPidCount = script.listFaultedPids().length;
+  script.setFault('pause', stage);
+  const jobs = await startBothJobs(client);
+  const workerPids = await waitUntil(() => {
+    const pids = script.listFaultedPids().slice(earlierPidCount);
+    expect(pids).toHaveLength(2);
     return pids;
   });
+  script.clearFault();
+  return { client, jobs, workerPids };
 }
 
 /** Both jobs finish, with one track, one charge and one set of files each. */

@@ -2,5 +2,5 @@ import { vi } from 'vitest';
 
 /** Retries `assertCondition` until it stops throwing, and returns its result. */
 export function waitUntil(assertCondition) {
-  return vi.waitFor(assertCondition, { timeout: 90_000, interval: 25 });
+  return vi.waitFor(assertCondition, { timeout: 90_000, interval: 50 });
 }

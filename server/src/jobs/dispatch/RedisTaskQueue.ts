@@ -85,16 +85,25 @@ export class RedisTaskQueue {
 
   async close(): Promise<void> {
     this.isClosed = true;
-    await Promise.all([this.queue.close(), this.events.close()]);
+    // Closing rejects while Redis is unreachable, and then no connection is left to close.
+    await Promise.allSettled([this.queue.close(), this.events.close()]);
   }
 
   private failTask(jobId: string, error: unknown): void {
     this.pendingTasks.get(jobId)?.resolve(describeFailure(error));
   }
 
+  /** Only a worker reports stalled tasks, and a restarted Redis has forgotten them. */
+  private failPendingTasks(): void {
+    for (const jobId of this.pendingTasks.keys()) {
+      this.failTask(jobId, 'No remote worker is connected');
+    }
+  }
+
   private async pollWorkerCount(): Promise<void> {
     while (!this.isClosed) {
       this.workerCount = await this.queue.getWorkersCount().catch(() => 0);
+      if (this.workerCount === 0) this.failPendingTasks();
       await sleep(WORKER_POLL_INTERVAL_MS);
     }
   }

@@ -17,6 +17,9 @@ const FAULTS = {
     ),
 };
 
+// A write past the file size limit must fail, as on a full disk, instead of killing the process.
+process.on('SIGXFSZ', () => {});
+
 const script = new WorkerScript(process.argv[2]);
 
 serveTasks((task, reporter) =>
