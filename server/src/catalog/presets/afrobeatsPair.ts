@@ -49,7 +49,7 @@ export const AFROBEATS_PAIR: PresetPair = {
       kit: AFROBEATS.kits.electronic,
       bassLine: AFROBEATS.grooves.tresillo.bassLines[0],
       progression: [1, 4, 1, 5],
-      chordShape: 'triad',
+      chordShape: 'addedNinth',
       chordRhythm: AFROBEATS.chordRhythms.skank,
       instruments: {
         bass: 'fingerBass',

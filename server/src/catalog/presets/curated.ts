@@ -11,7 +11,7 @@ export const CURATED_DEFINITIONS: readonly PresetDefinition[] = [
     artist: 'The Velvet Hours',
     art: { seed: 13, design: 'ribbon', palette: 'candy' },
     spec: {
-      seed: 13,
+      seed: 290,
       bpm: 120,
       key: '11B',
       barCount: 60,

@@ -9,7 +9,7 @@ export const DRUM_AND_BASS_PAIR: PresetPair = {
     artist: 'Wren Halcyon',
     art: { seed: 11, design: 'eclipse', palette: 'midnight' },
     spec: {
-      seed: 11,
+      seed: 85,
       bpm: 174,
       key: '4A',
       barCount: 88,
@@ -53,8 +53,8 @@ export const DRUM_AND_BASS_PAIR: PresetPair = {
       groove: DRUM_AND_BASS.grooves.twoStep,
       kit: DRUM_AND_BASS.kits.tight,
       bassLine: DRUM_AND_BASS.grooves.twoStep.bassLines[1],
-      progression: [1, 4, 5, 1],
-      chordShape: 'triad',
+      progression: [1, 5, 4, 1],
+      chordShape: 'seventh',
       chordRhythm: DRUM_AND_BASS.chordRhythms.stabs,
       instruments: {
         bass: 'reeseBass',

@@ -43,7 +43,7 @@ export const HIP_HOP_PAIR: PresetPair = {
     artist: 'Milk Crate Choir',
     art: { seed: 8, design: 'skyline', palette: 'ember' },
     spec: {
-      seed: 8,
+      seed: 42,
       bpm: 92,
       key: '4A',
       barCount: 48,
@@ -53,8 +53,8 @@ export const HIP_HOP_PAIR: PresetPair = {
       groove: HIP_HOP.grooves.bounce,
       kit: HIP_HOP.kits.drumMachine,
       bassLine: HIP_HOP.grooves.bounce.bassLines[0],
-      progression: [1, 1, 4, 5],
-      chordShape: 'seventh',
+      progression: [1, 1, 1, 4],
+      chordShape: 'ninth',
       chordRhythm: HIP_HOP.chordRhythms.held,
       instruments: {
         bass: 'deepBass',

@@ -43,7 +43,7 @@ export const HOUSE_PAIR: PresetPair = {
     artist: 'Eastside Parlour',
     art: { seed: 2, design: 'tiles', palette: 'primary' },
     spec: {
-      seed: 2,
+      seed: 20,
       bpm: 124,
       key: '7A',
       barCount: 64,
@@ -53,8 +53,8 @@ export const HOUSE_PAIR: PresetPair = {
       groove: HOUSE.grooves.deep,
       kit: HOUSE.kits.warm,
       bassLine: HOUSE.grooves.deep.bassLines[0],
-      progression: [1, 1, 4, 5],
-      chordShape: 'seventh',
+      progression: [1, 1, 3, 7],
+      chordShape: 'ninth',
       chordRhythm: HOUSE.chordRhythms.anthem,
       instruments: {
         bass: 'deepBass',

@@ -9,7 +9,7 @@ export const TECH_HOUSE_PAIR: PresetPair = {
     artist: 'Dex Varga',
     art: { seed: 3, design: 'halftone', palette: 'acid' },
     spec: {
-      seed: 3,
+      seed: 31,
       bpm: 126,
       key: '6A',
       barCount: 64,
@@ -48,8 +48,8 @@ export const TECH_HOUSE_PAIR: PresetPair = {
       groove: TECH_HOUSE.grooves.rolling,
       kit: TECH_HOUSE.kits.warehouse,
       bassLine: TECH_HOUSE.grooves.rolling.bassLines[0],
-      progression: [1, 1, 1, 4],
-      chordShape: 'triad',
+      progression: [1, 1, 1, 5],
+      chordShape: 'seventh',
       chordRhythm: TECH_HOUSE.chordRhythms.dotted,
       instruments: {
         bass: 'acidBass',

@@ -49,7 +49,7 @@ export const TRAP_PAIR: PresetPair = {
       kit: TRAP.kits.hard,
       bassLine: TRAP.grooves.drill.bassLines[0],
       progression: [1, 1, 6, 5],
-      chordShape: 'addedNinth',
+      chordShape: 'ninth',
       chordRhythm: TRAP.chordRhythms.pulsing,
       instruments: {
         bass: 'bass808',

@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { mapStems } from '../../models/stems.js';
 import type { StemPcm } from '../pcm.js';
-import { findFirstDrop } from './composition/form.js';
 import type { Score } from './composition/score.js';
 import { createNoteRenderer } from './instruments/createNoteRenderer.js';
 import { SoundFontPlayer } from './instruments/SoundFontPlayer.js';
@@ -51,22 +50,16 @@ export async function* renderStems(
   }
 }
 
-async function renderInstrumentClips(
-  spec: TrackSpec,
-  { parts, sections }: Score,
-) {
+async function renderInstrumentClips(spec: TrackSpec, { parts }: Score) {
   const soundFont = await SoundFontPlayer.load();
   const renderers = await Promise.all(
     parts.map(part => createNoteRenderer(part, spec, soundFont)),
   );
-  const dropFrame = convertBarsToFrames(
-    findFirstDrop(sections).startBar,
-    spec.bpm,
-  );
+
   return mapStems((stem): Clip[] =>
     parts.flatMap((part, index) =>
       CHANNELS[part.role].stem === stem
-        ? renderPartClips(part, renderers[index], spec, dropFrame)
+        ? renderPartClips(part, renderers[index], spec)
         : [],
     ),
   );

@@ -26,4 +26,4 @@ export type TransitionRole =
   'snareRoll' | 'crash' | 'riser' | 'downlifter' | 'impact';
 
 /** A part's function in the arrangement, which decides when it plays and how it is mixed. */
-export type Role = DrumRole | PitchedRole | TransitionRole;
+export type Role = DrumRole | PitchedRole | TransitionRole | 'tapeHiss';

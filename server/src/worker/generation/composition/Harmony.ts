@@ -91,6 +91,13 @@ export class Harmony {
     );
   }
 
+  /** Returns the tones of the triad on `degree` that are in the pentatonic scale; at least two. */
+  getStablePitchClasses(degree: number): number[] {
+    return this.getChordPitchClasses(degree, TRIAD_INTERVALS).filter(
+      pitchClass => this.pentatonicPitchClasses.includes(pitchClass),
+    );
+  }
+
   /** Moves a pitch of the pentatonic scale by `offset` notes of that scale. */
   transposePentatonic(pitch: number, offset: number): number {
     const direction = Math.sign(offset);

@@ -20,9 +20,9 @@ const SECTION_ROLES: Record<SectionType, SectionRoles> = {
     secondHalf: [...PERCUSSION, 'openHat', 'chords'],
   },
   verse: {
-    throughout: [...CORE_DRUMS, ...PERCUSSION, 'bass', 'chords'],
+    throughout: [...CORE_DRUMS, ...PERCUSSION, 'bass', 'chords', 'arpeggio'],
     firstHalf: [],
-    secondHalf: ['openHat', 'arpeggio'],
+    secondHalf: ['openHat', 'lead'],
   },
   build: {
     throughout: [
@@ -59,7 +59,7 @@ const SECTION_ROLES: Record<SectionType, SectionRoles> = {
   },
   outro: {
     throughout: [...CORE_DRUMS, ...PERCUSSION],
-    firstHalf: ['openHat', 'bass', 'chords'],
+    firstHalf: ['openHat', 'bass', 'chords', 'lead'],
     secondHalf: [],
   },
 };
@@ -68,6 +68,9 @@ export function isRoleActive(
   role: ArrangedRole,
   { section, indexInSection }: Bar,
 ): boolean {
+  // The kick stays out from the breakdown until the next drop.
+  if (role === 'kick' && section.type === 'build' && section.repeatIndex > 0)
+    return false;
   const { throughout, firstHalf, secondHalf } = SECTION_ROLES[section.type];
   // A repeated drop starts at the intensity that the first one reached.
   const isRepeatedDrop = section.type === 'drop' && section.repeatIndex > 0;

@@ -3,7 +3,7 @@ import { STEPS_PER_BAR } from '../timing.js';
 import { isRoleActive } from './arrangement.js';
 import type { CompositionContext } from './context.js';
 import { findPitchAbove, getTimeScale, OCTAVE_SEMITONES } from './Harmony.js';
-import type { Note } from './score.js';
+import type { Note, Part } from './score.js';
 import { getBarHits } from './stepPattern.js';
 import { voiceProgression } from './voicing.js';
 
@@ -105,4 +105,21 @@ export function composeArpeggioNotes(
         };
       }),
     );
+}
+
+/** Adds noise wherever the chords play, as if they were sampled from tape. */
+export function composeTapeHissPart({ spec, bars }: CompositionContext): Part {
+  const notes = bars
+    .filter(bar => spec.genre.hasTapeHiss && isRoleActive('chords', bar))
+    .map(({ startStep }) => ({
+      startStep,
+      stepCount: STEPS_PER_BAR,
+      pitch: 0,
+      velocity: 1,
+    }));
+  return {
+    role: 'tapeHiss',
+    sound: { type: 'noise', name: 'tapeHiss' },
+    notes,
+  };
 }

@@ -8,6 +8,7 @@ import {
   composeArpeggioNotes,
   composeChordNotes,
   composePadNotes,
+  composeTapeHissPart,
 } from './chordParts.js';
 import type { CompositionContext } from './context.js';
 import { composeDrumParts } from './drumParts.js';
@@ -29,6 +30,8 @@ type NoteComposer = (
   context: CompositionContext,
   instrument: Instrument,
 ) => Note[];
+
+const GAIN_DURING_RAP = 0.65;
 
 const NOTE_COMPOSERS: Record<PitchedRole, NoteComposer> = {
   bass: composeBassNotes,
@@ -62,7 +65,11 @@ export function composeScore(spec: TrackSpec): Score {
   ].map(part => applySwing(part, swingSteps));
   return {
     sections,
-    parts: [...swungParts, ...composeTransitionParts(context)].filter(
+    parts: [
+      ...swungParts,
+      ...composeTransitionParts(context),
+      composeTapeHissPart(context),
+    ].filter(
       ({ role, notes }) => notes.length > 0 && !spec.mutedRoles?.includes(role),
     ),
     vocalLines: vocalLines.map(line => applySwing(line, swingSteps)),
@@ -78,19 +85,25 @@ function composePitchedParts(
     if (!name) return [];
     const instrument = INSTRUMENTS[name];
     const notes = NOTE_COMPOSERS[role](context, instrument)
-      // The lead answers the voice in its rests instead of competing with it.
-      .filter(note => role !== 'lead' || !isDuringVocal(note, vocalLines))
+      .flatMap(note =>
+        role === 'lead' ? attenuateDuringVocal(note, vocalLines) : note,
+      )
       .flatMap(note => truncateBeforeDrop(note, context.sections));
     return [{ role, sound: instrument.sound, notes }];
   });
 }
 
-function isDuringVocal({ startStep }: Note, vocalLines: VocalLine[]): boolean {
-  return vocalLines.some(
+/** The lead rests while the voice sings, so that it answers each line, and plays softly under a rap. */
+function attenuateDuringVocal(note: Note, vocalLines: VocalLine[]): Note[] {
+  const line = vocalLines.find(
     ({ notes }) =>
-      startStep >= notes[0].startStep &&
-      startStep < getEndStep(notes[notes.length - 1]),
+      note.startStep >= notes[0].startStep &&
+      note.startStep < getEndStep(notes[notes.length - 1]),
   );
+  if (!line) return [note];
+  return line.delivery === 'rap'
+    ? [{ ...note, velocity: note.velocity * GAIN_DURING_RAP }]
+    : [];
 }
 
 /** Clears the last beat before a drop, which makes the drop's first beat stand out. */

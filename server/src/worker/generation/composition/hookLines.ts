@@ -11,13 +11,11 @@ import {
 } from './Harmony.js';
 import {
   createMotif,
-  getStablePitchClasses,
-  realizeMotif,
   resolveMotif,
   stretchMotif,
-  transposeMotif,
   type Motif,
 } from './motif.js';
+import { realizeMotif } from './realizeMotif.js';
 import type { Note, VocalLayer, VocalLine } from './score.js';
 import { HOOK_RHYTHMS, TAG_RHYTHMS } from './vocalRhythms.js';
 
@@ -35,6 +33,8 @@ const BREAKDOWN_PHRASES: readonly (PhraseName | null)[] = [
   'tag',
   'closingTag',
 ];
+
+const BREAKDOWN_GAIN_DB = -4.5;
 
 /** A harmony takes the chord tone nearest to this interval from the melody. */
 const HARMONY_SEMITONES: Partial<Record<VocalLayer, number>> = {
@@ -64,6 +64,7 @@ export function composeHookLines(
       text,
       delivery: 'sung' as const,
       layer,
+      gainDb: section.type === 'breakdown' ? BREAKDOWN_GAIN_DB : 0,
       notes: melody.map(note => harmonizeNote(note, layer, harmony)),
     }));
   });
@@ -80,7 +81,7 @@ function createPhrases(
   return {
     call: { text: couplet[0], motif: callMotif },
     response: { text: couplet[1], motif: resolveMotif(callMotif) },
-    tag: { text: tag, motif: transposeMotif(tagMotif, 1) },
+    tag: { text: tag, motif: tagMotif },
     closingTag: { text: tag, motif: resolveMotif(tagMotif) },
   };
 }
@@ -108,10 +109,9 @@ function listLayers(section: Section, name: PhraseName): VocalLayer[] {
 function harmonizeNote(note: Note, layer: VocalLayer, harmony: Harmony): Note {
   const semitones = HARMONY_SEMITONES[layer];
   if (semitones === undefined) return note;
-  const otherPitchClasses = getStablePitchClasses(
-    harmony,
-    harmony.getNoteDegree(note),
-  ).filter(pitchClass => pitchClass !== note.pitch % OCTAVE_SEMITONES);
+  const otherPitchClasses = harmony
+    .getStablePitchClasses(harmony.getNoteDegree(note))
+    .filter(pitchClass => pitchClass !== note.pitch % OCTAVE_SEMITONES);
   return {
     ...note,
     pitch: findNearestPitch(otherPitchClasses, note.pitch + semitones),

@@ -7,12 +7,12 @@ import { getTimeScale } from './Harmony.js';
 import {
   createMotif,
   invertMotif,
-  realizeMotif,
   resolveMotif,
   stretchMotif,
   transposeMotif,
   type Motif,
 } from './motif.js';
+import { realizeMotif } from './realizeMotif.js';
 import type { Note } from './score.js';
 
 const LEAD_CENTER_PITCH = 73;
@@ -49,10 +49,10 @@ export function composeLeadNotes(
     });
 }
 
-/** Returns the sequence of variations that a section plays. A build previews only the call's first bar. */
+/** Returns the sequence of variations that a section plays. A verse or build previews only the call's first bar. */
 function developMotif(call: Motif, contrast: Motif, section: Section): Motif[] {
   const response = resolveMotif(call);
-  if (section.type === 'build') {
+  if (section.type === 'verse' || section.type === 'build') {
     const fragment = call.filter(note => note.startStep < STEPS_PER_BAR);
     return [fragment, transposeMotif(fragment, 1)];
   }

@@ -30,6 +30,8 @@ export interface VocalLine {
   text: string;
   delivery: Delivery;
   layer: VocalLayer;
+  /** Level relative to the hook in a drop. */
+  gainDb: number;
   /** One note per syllable. Each lasts until the next. */
   notes: Note[];
 }

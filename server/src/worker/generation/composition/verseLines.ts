@@ -8,12 +8,11 @@ import type { Bar } from './form.js';
 import { findNearestPitch, getTimeScale } from './Harmony.js';
 import {
   createMotif,
-  getStablePitchClasses,
-  realizeMotif,
   resolveMotif,
   stretchMotif,
   transposeMotif,
 } from './motif.js';
+import { realizeMotif } from './realizeMotif.js';
 import type { Note, VocalLine } from './score.js';
 import {
   RAP_RHYTHMS,
@@ -22,6 +21,7 @@ import {
   VERSE_RHYTHMS,
 } from './vocalRhythms.js';
 
+const VERSE_GAINS_DB = { sung: -2, rap: -1 };
 /** Shorter syllables are not intelligible. */
 const MIN_SYLLABLE_SEC = 0.135;
 /** A rap keeps one rhythm for this many bars. */
@@ -52,6 +52,7 @@ export function composeVerseLines(
       const line = {
         text: texts[index % texts.length],
         delivery: vocal.delivery,
+        gainDb: VERSE_GAINS_DB[vocal.delivery],
         notes,
       };
       const layers =
@@ -91,7 +92,7 @@ function composeRapMelodies(
   vocal: VocalSpec,
 ): Note[][] {
   const basePitch = findNearestPitch(
-    getStablePitchClasses(harmony, 1),
+    harmony.getStablePitchClasses(1),
     VOICES[vocal.voice].rapPitch,
   );
   const lastStepCount = LAST_SYLLABLE_SEC / getStepSec(spec.bpm);

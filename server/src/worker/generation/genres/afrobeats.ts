@@ -120,6 +120,8 @@ export const AFROBEATS = {
     },
   },
   hasSnareRoll: false,
+  hasTapeHiss: false,
+  drumReverbDecaySec: 0.9,
   harmonicStyle: 'changes',
   chordShapes: ['triad', 'seventh', 'addedNinth'],
   chordRhythms: {
@@ -141,7 +143,7 @@ export const AFROBEATS = {
     bass: ['deepBass', 'logDrum', 'fingerBass'],
     chords: ['electricPiano', 'nylonGuitar', 'electricGuitar', 'synthPluck'],
     lead: ['marimba', 'saxophone', 'flute', 'steelDrum', 'brass'],
-    pad: ['warmPad', 'strings'],
+    pad: ['warmPad', 'darkPad', 'strings'],
     arpeggio: ['electricGuitar', 'kalimba', 'marimba'],
   },
   sidechainDepth: { bass: 0.55, melody: 0.2 },

@@ -120,6 +120,8 @@ export const DRUM_AND_BASS = {
     },
   },
   hasSnareRoll: true,
+  hasTapeHiss: false,
+  drumReverbDecaySec: 0.6,
   harmonicStyle: 'changes',
   chordShapes: ['ninth', 'seventh', 'addedNinth'],
   chordRhythms: {

@@ -38,6 +38,9 @@ export interface Genre {
   kits: Record<string, DrumKit>;
   /** Whether a build replaces the groove with an accelerating snare roll. */
   hasSnareRoll: boolean;
+  /** Whether the chords carry the noise floor of a sampled recording. */
+  hasTapeHiss: boolean;
+  drumReverbDecaySec: number;
   harmonicStyle: HarmonicStyle;
   chordShapes: readonly ChordShape[];
   /** Symbols: `x` accent, `o` soft. */

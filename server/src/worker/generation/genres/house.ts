@@ -121,6 +121,8 @@ export const HOUSE = {
     },
   },
   hasSnareRoll: true,
+  hasTapeHiss: false,
+  drumReverbDecaySec: 0.8,
   harmonicStyle: 'changes',
   chordShapes: ['seventh', 'ninth', 'addedNinth'],
   chordRhythms: {

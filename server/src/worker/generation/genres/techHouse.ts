@@ -109,6 +109,8 @@ export const TECH_HOUSE = {
     },
   },
   hasSnareRoll: true,
+  hasTapeHiss: false,
+  drumReverbDecaySec: 0.6,
   harmonicStyle: 'vamp',
   chordShapes: ['triad', 'seventh'],
   chordRhythms: {
@@ -130,7 +132,7 @@ export const TECH_HOUSE = {
     bass: ['pluckBass', 'acidBass', 'deepBass'],
     chords: ['synthStab', 'organ', 'synthPluck'],
     lead: ['squareLead', 'synthStab', 'synthPluck'],
-    pad: ['darkPad', 'strings'],
+    pad: ['darkPad', 'warmPad'],
     arpeggio: ['synthPluck', 'squareLead'],
   },
   sidechainDepth: { bass: 0.85, melody: 0.5 },

@@ -104,6 +104,8 @@ export const TRAP = {
     },
   },
   hasSnareRoll: true,
+  hasTapeHiss: true,
+  drumReverbDecaySec: 1.3,
   harmonicStyle: 'vamp',
   chordShapes: ['triad', 'addedNinth'],
   chordRhythms: {
@@ -131,10 +133,10 @@ export const TRAP = {
   sidechainDepth: { bass: 0.5, melody: 0.15 },
   levelOffsetsDb: {
     kick: -2.5,
-    bass: 1.5,
+    bass: 2,
     clap: 2,
     closedHat: 3.5,
-    shaker: -2,
+
     chords: -1,
     lead: -1,
     snareRoll: -2,

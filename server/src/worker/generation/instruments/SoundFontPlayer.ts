@@ -5,6 +5,7 @@ import {
   SoundBankLoader,
   SpessaSynthProcessor,
 } from 'spessasynth_core';
+import { Biquad } from '../../dsp/Biquad.js';
 import { createStereoPcm, SAMPLE_RATE, type StereoPcm } from '../../pcm.js';
 import { addSamples, applyFadeOut } from '../mixing/signal.js';
 import { convertSecToFrames } from '../timing.js';
@@ -18,6 +19,7 @@ const MELODIC_CHANNEL = 0;
 const DRUM_CHANNEL = 9;
 const QUANTUM_FRAME_COUNT = 128;
 const MIDI_VELOCITIES = { soft: 88, loud: 112 };
+const TREBLE_SHELF_HZ = 2800;
 /** A drum is rendered longer than it plays, to allow for its silent start and for transposition. */
 const DRUM_LENGTH_FACTOR = 2;
 
@@ -43,18 +45,25 @@ export class SoundFontPlayer {
   }
 
   renderNote(
-    { program, releaseSec }: SoundFontSound,
+    { program, releaseSec, trebleDb, transposeSemitones = 0 }: SoundFontSound,
     { pitch, durationSec, isSoft }: NoteParameters,
   ): StereoPcm {
     this.processor.programChange(MELODIC_CHANNEL, program);
     this.processor.noteOn(
       MELODIC_CHANNEL,
-      pitch,
+      pitch + transposeSemitones,
       MIDI_VELOCITIES[isSoft ? 'soft' : 'loud'],
     );
     const pcm = this.renderVoices(durationSec + releaseSec);
-    for (const samples of pcm)
+    for (const samples of pcm) {
+      new Biquad(
+        'highshelf',
+        TREBLE_SHELF_HZ,
+        Math.SQRT1_2,
+        trebleDb,
+      ).processBlock(samples);
       applyFadeOut(samples, convertSecToFrames(releaseSec));
+    }
     return pcm;
   }
 

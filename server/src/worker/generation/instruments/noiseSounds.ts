@@ -63,6 +63,13 @@ const NOISE_PATCHES: Record<NoiseSound['name'], NoisePatch> = {
     width: 0.9,
     getGain: progress => (1 - progress) ** 2,
   },
+  tapeHiss: {
+    highPassHz: 400,
+    lowPassHz: [7000, 7000],
+    q: 0.4,
+    width: 0.6,
+    getGain: () => 1,
+  },
   impact: {
     lengthSec: 2.2,
     highPassHz: 30,

@@ -45,6 +45,10 @@ export interface SoundFontSound {
   /** General MIDI program, from 0. */
   program: number;
   releaseSec: number;
+  /** Corrects a program that does not sound at its written pitch. */
+  transposeSemitones?: number;
+  /** A high shelf for programs that sound dull beside synthesizers. */
+  trebleDb: number;
 }
 
 export interface SoundFontDrumSound {
@@ -65,7 +69,7 @@ export interface SampleSound {
 
 export interface NoiseSound {
   type: 'noise';
-  name: 'clap' | 'riser' | 'downlifter' | 'impact';
+  name: 'clap' | 'riser' | 'downlifter' | 'impact' | 'tapeHiss';
 }
 
 export type Sound =

@@ -1,18 +1,19 @@
 import { Biquad } from '../../dsp/Biquad.js';
 import { getRealFft } from '../../dsp/fft.js';
-import { convertDbToGain, createStereoPcm, type StereoPcm } from '../../pcm.js';
+import { convertDbToGain, type StereoPcm } from '../../pcm.js';
 import { Random } from '../random.js';
 import { convertSecToFrames } from '../timing.js';
 import {
   addSamples,
-  addSpectrumProduct,
   createNoise,
   interpolateFrequency,
+  mapChannels,
+  multiplySpectra,
 } from './signal.js';
 import { SweptFilter } from './SweptFilter.js';
 
-/** The mixer's block size, which is also the convolution's partition size. */
-export const BLOCK_FRAME_COUNT = 32768;
+/** The mixer's block size: 2.97 s, which holds the longest impulse response. */
+export const BLOCK_FRAME_COUNT = 2 ** 17;
 
 const FFT_SIZE = 2 * BLOCK_FRAME_COUNT;
 const PRE_DELAY_SEC = 0.022;
@@ -21,50 +22,45 @@ const HIGH_PASS_HZ = 280;
 /** The tail darkens as it decays, as in a room. */
 const DAMPING_HZ = { start: 10000, end: 2000 };
 
-/** A mono-to-stereo reverb: partitioned overlap-add convolution with exponentially decaying noise. */
+/** A mono-to-stereo reverb: overlap-save convolution with exponentially decaying noise. */
 export class Reverb {
-  private readonly responseSpectra: Float32Array[][];
-  /** The spectra of the latest input blocks, newest first. */
-  private readonly inputSpectra: Float32Array[] = [];
-  private readonly overlap = createStereoPcm(BLOCK_FRAME_COUNT);
+  private readonly fft = getRealFft(FFT_SIZE);
+  private readonly responseSpectra: Float32Array[];
+  /** The previous and the current input block. */
+  private readonly history = new Float32Array(FFT_SIZE);
+  private readonly spectrum = new Float32Array(FFT_SIZE);
   private readonly product = new Float32Array(FFT_SIZE);
 
   constructor(decaySec: number) {
-    this.responseSpectra = ['left', 'right'].map(seed => {
-      const response = createImpulseResponse(decaySec, new Random(seed));
-      const partitionCount = Math.ceil(response.length / BLOCK_FRAME_COUNT);
-      return Array.from({ length: partitionCount }, (_, index) =>
-        transformBlock(response.subarray(index * BLOCK_FRAME_COUNT)),
+    this.responseSpectra = mapChannels(channel => {
+      const response = new Float32Array(FFT_SIZE);
+      response.set(
+        createTail(decaySec, new Random(channel)),
+        convertSecToFrames(PRE_DELAY_SEC),
       );
+      this.fft.forward(response, response);
+      return response;
     });
   }
 
   /** Adds the reverberation of one block of `input` to `output`. */
   processBlock(input: Float32Array, output: StereoPcm): void {
-    const { inputSpectra, product } = this;
-    inputSpectra.unshift(transformBlock(input));
-    inputSpectra.splice(this.responseSpectra[0].length);
-    this.responseSpectra.forEach((partitions, channel) => {
-      product.fill(0);
-      inputSpectra.forEach((spectrum, index) =>
-        addSpectrumProduct(product, spectrum, partitions[index]),
+    const { fft, history, spectrum, product } = this;
+    history.copyWithin(0, BLOCK_FRAME_COUNT).set(input, BLOCK_FRAME_COUNT);
+    fft.forward(history, spectrum);
+    this.responseSpectra.forEach((response, channel) => {
+      multiplySpectra(spectrum, response, product);
+      fft.inverse(product, product);
+      addSamples(
+        output[channel],
+        product.subarray(BLOCK_FRAME_COUNT),
+        1 / FFT_SIZE,
       );
-      getRealFft(FFT_SIZE).inverse(product, product);
-      addSamples(output[channel], product, 1 / FFT_SIZE);
-      addSamples(output[channel], this.overlap[channel], 1 / FFT_SIZE);
-      this.overlap[channel].set(product.subarray(BLOCK_FRAME_COUNT));
     });
   }
 }
 
-function transformBlock(samples: Float32Array): Float32Array {
-  const spectrum = new Float32Array(FFT_SIZE);
-  spectrum.set(samples.subarray(0, BLOCK_FRAME_COUNT));
-  getRealFft(FFT_SIZE).forward(spectrum, spectrum);
-  return spectrum;
-}
-
-function createImpulseResponse(decaySec: number, random: Random): Float32Array {
+function createTail(decaySec: number, random: Random): Float32Array {
   const frameCount = convertSecToFrames(decaySec);
   const tail = createNoise(frameCount, random);
   const decayPerFrame = convertDbToGain(DECAY_DB / frameCount);
@@ -79,9 +75,5 @@ function createImpulseResponse(decaySec: number, random: Random): Float32Array {
     interpolateFrequency(start, end, frame / frameCount),
   );
   new Biquad('highpass', HIGH_PASS_HZ).processBlock(tail);
-  const response = new Float32Array(
-    convertSecToFrames(PRE_DELAY_SEC) + frameCount,
-  );
-  response.set(tail, response.length - frameCount);
-  return response;
+  return tail;
 }

@@ -1,9 +1,8 @@
 import { SAMPLE_RATE } from '../../pcm.js';
+import { DENORMAL_OFFSET } from './signal.js';
 
 const CONTROL_INTERVAL_FRAMES = 32;
 const MAX_CUTOFF_HZ = 20000;
-/** Keeps the state from decaying into denormal numbers, which are slow, during silence. */
-const DENORMAL_OFFSET = 1e-20;
 
 /** A trapezoidal state-variable filter. Unlike a biquad, it does not click when its cutoff jumps. */
 export class SweptFilter {

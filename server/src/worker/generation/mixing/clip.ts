@@ -1,7 +1,7 @@
-import { createStereoPcm, sliceStereoPcm, type StereoPcm } from '../../pcm.js';
-import { addSamples, computePanGains } from './signal.js';
+import { createStereoPcm, type StereoPcm } from '../../pcm.js';
+import { computePanGains } from './signal.js';
 
-/** A rendered note or vocal line on the timeline. Clips of equal notes share their `pcm`. */
+/** A rendered note, chord or vocal line on the timeline. Clips of equal notes share their `pcm`. */
 export interface Clip {
   pcm: StereoPcm;
   startFrame: number;
@@ -13,52 +13,56 @@ export interface Clip {
   delaySend: number;
 }
 
-export interface FrameRange {
+/** A block of a stem, with the mono inputs of its effects. */
+export interface Bus {
   startFrame: number;
-  frameCount: number;
+  pcm: StereoPcm;
+  reverbInput: Float32Array;
+  delayInput: Float32Array;
 }
 
-/** Calls `visit` with each clip's samples from the start of its overlap with `range`, and that overlap's offset in `range`. */
-function forEachOverlap(
+/** Modifies `bus.pcm`. Blocks arrive in order. */
+export type BusEffect = (bus: Bus) => void;
+
+/** Mixes the parts of `clips` that fall in the given frames. */
+export function mixClips(
   clips: Clip[],
-  { startFrame, frameCount }: FrameRange,
-  visit: (clip: Clip, pcm: StereoPcm, offset: number) => void,
-): void {
+  startFrame: number,
+  frameCount: number,
+): Bus {
+  const [reverbInput, delayInput] = createStereoPcm(frameCount);
+  const bus = {
+    startFrame,
+    pcm: createStereoPcm(frameCount),
+    reverbInput,
+    delayInput,
+  };
   for (const clip of clips) {
     const offset = clip.startFrame - startFrame;
-    if (offset < frameCount && offset + clip.pcm[0].length > 0) {
-      visit(
-        clip,
-        sliceStereoPcm(clip.pcm, Math.max(0, -offset)),
-        Math.max(0, offset),
-      );
-    }
+    if (offset < frameCount && offset + clip.pcm[0].length > 0)
+      addClip(bus, clip, offset);
   }
+  return bus;
 }
 
-export function mixDrySignal(clips: Clip[], range: FrameRange): StereoPcm {
-  const output = createStereoPcm(range.frameCount);
-  forEachOverlap(clips, range, ({ gain, pan }, pcm, offset) => {
-    computePanGains(pan).forEach((panGain, channel) =>
-      addSamples(
-        output[channel].subarray(offset),
-        pcm[channel],
-        gain * panGain,
-      ),
-    );
-  });
-  return output;
-}
-
-/** Mixes a mono effect input. The left channel stands for both, as the effects discard stereo position. */
-export function mixSendSignal(
-  clips: Clip[],
-  range: FrameRange,
-  send: 'reverbSend' | 'delaySend',
-): Float32Array {
-  const output = new Float32Array(range.frameCount);
-  forEachOverlap(clips, range, (clip, [left], offset) =>
-    addSamples(output.subarray(offset), left, clip.gain * clip[send]),
+function addClip(
+  { pcm: [left, right], reverbInput, delayInput }: Bus,
+  clip: Clip,
+  offset: number,
+): void {
+  const [clipLeft, clipRight] = clip.pcm;
+  const [leftGain, rightGain] = computePanGains(clip.pan).map(
+    gain => gain * clip.gain,
   );
-  return output;
+  const { reverbSend, delaySend } = clip;
+  const endFrame = Math.min(left.length, offset + clipLeft.length);
+  for (let frame = Math.max(0, offset); frame < endFrame; frame++) {
+    const leftSample = leftGain * clipLeft[frame - offset];
+    const rightSample = rightGain * clipRight[frame - offset];
+    const midSample = 0.5 * (leftSample + rightSample);
+    left[frame] += leftSample;
+    right[frame] += rightSample;
+    if (reverbSend > 0) reverbInput[frame] += reverbSend * midSample;
+    if (delaySend > 0) delayInput[frame] += delaySend * midSample;
+  }
 }

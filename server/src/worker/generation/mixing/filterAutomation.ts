@@ -1,6 +1,6 @@
 import type { Section, SectionType } from '../composition/form.js';
 import { convertBarsToFrames } from '../timing.js';
-import type { StemEffect } from './stemEffect.js';
+import type { BusEffect } from './clip.js';
 import { interpolateFrequency } from './signal.js';
 import { SweptFilter } from './SweptFilter.js';
 
@@ -24,7 +24,7 @@ export function createFilterAutomation(
   type: FilterType,
   sections: Section[],
   bpm: number,
-): StemEffect {
+): BusEffect {
   const filters = [
     new SweptFilter(type, FILTER_Q),
     new SweptFilter(type, FILTER_Q),
@@ -45,7 +45,7 @@ export function createFilterAutomation(
     );
   }
 
-  return (pcm, startFrame) =>
+  return ({ pcm, startFrame }) =>
     filters.forEach((filter, channel) =>
       filter.processBlock(pcm[channel], frame =>
         getCutoffHz(startFrame + frame),

@@ -2,10 +2,11 @@ import { mapStems, type StemRecord } from '../../../models/stems.js';
 import {
   concatenateStereoPcm,
   convertDbToGain,
+  createStereoPcm,
   sliceStereoPcm,
   type StemPcm,
 } from '../../pcm.js';
-import { BARS_PER_PHRASE, findFirstDrop } from '../composition/form.js';
+import { findFirstDrop } from '../composition/form.js';
 import type { Score } from '../composition/score.js';
 import { MOOD_SETTINGS } from '../style/moods.js';
 import {
@@ -15,12 +16,7 @@ import {
   getStepSec,
 } from '../timing.js';
 import type { TrackSpec } from '../trackSpec.js';
-import {
-  mixDrySignal,
-  mixSendSignal,
-  type Clip,
-  type FrameRange,
-} from './clip.js';
+import { mixClips, type BusEffect, type Clip } from './clip.js';
 import { createFilterAutomation } from './filterAutomation.js';
 import { limitStems } from './limiter.js';
 import { measureLoudness } from './loudness.js';
@@ -28,10 +24,11 @@ import { PingPongDelay } from './PingPongDelay.js';
 import { BLOCK_FRAME_COUNT, Reverb } from './Reverb.js';
 import { createSidechain } from './sidechain.js';
 import { sumStems } from './signal.js';
-import type { StemEffect } from './stemEffect.js';
 
 const DROP_LOUDNESS_LUFS = -10;
-const DRUM_REVERB_DECAY_SEC = 0.7;
+/** 9 s, which fits in the shortest drop. */
+const CALIBRATION_BLOCK_COUNT = 3;
+
 /** A dotted eighth note for instruments and a quarter note for the voice. */
 const DELAY_STEP_COUNTS = { melody: 3, vocal: 4 };
 const BASS_SIDECHAIN_RELEASE_SEC = 0.11;
@@ -47,7 +44,11 @@ export interface Mix {
 /** Yields the mastered stems block by block. */
 export function* mixStems(mix: Mix): Generator<StemPcm> {
   const frameCount = convertBarsToFrames(mix.spec.barCount, mix.spec.bpm);
-  const blocks = renderBlocks(mix, { startFrame: 0, frameCount });
+  const blocks = renderBlocks(
+    mix,
+    0,
+    Math.ceil(frameCount / BLOCK_FRAME_COUNT),
+  );
   let remainingFrameCount = frameCount;
   for (const stems of limitStems(blocks, computeMasterGain(mix))) {
     yield mapStems(stem => sliceStereoPcm(stems[stem], 0, remainingFrameCount));
@@ -55,45 +56,46 @@ export function* mixStems(mix: Mix): Generator<StemPcm> {
   }
 }
 
-/** Returns the gain that brings the first phrase of the drop to its target loudness. */
+/** Returns the gain that brings the start of the drop to its target loudness. */
 function computeMasterGain(mix: Mix): number {
-  const { bpm } = mix.spec;
-  const blocks = renderBlocks(mix, {
-    startFrame: convertBarsToFrames(
-      findFirstDrop(mix.score.sections).startBar,
-      bpm,
-    ),
-    frameCount: convertBarsToFrames(BARS_PER_PHRASE, bpm),
-  });
-  return convertDbToGain(
-    DROP_LOUDNESS_LUFS -
-      measureLoudness(concatenateStereoPcm(Array.from(blocks, sumStems))),
+  const dropFrame = convertBarsToFrames(
+    findFirstDrop(mix.score.sections).startBar,
+    mix.spec.bpm,
   );
+  const blocks = renderBlocks(mix, dropFrame, CALIBRATION_BLOCK_COUNT);
+  const loudnessLufs = measureLoudness(
+    concatenateStereoPcm(Array.from(blocks, sumStems)),
+  );
+  return convertDbToGain(DROP_LOUDNESS_LUFS - loudnessLufs);
 }
 
-/** Yields whole blocks, so the last may extend past `range`. */
-function* renderBlocks(mix: Mix, range: FrameRange): Generator<StemPcm> {
+function* renderBlocks(
+  mix: Mix,
+  startFrame: number,
+  blockCount: number,
+): Generator<StemPcm> {
   const effects = createEffects(mix);
   const applyFadeOut = createFadeOut(
     convertBarsToFrames(mix.spec.barCount, mix.spec.bpm),
   );
-  for (let offset = 0; offset < range.frameCount; offset += BLOCK_FRAME_COUNT) {
-    const startFrame = range.startFrame + offset;
+  for (let index = 0; index < blockCount; index++) {
     yield mapStems(stem => {
-      const pcm = mixDrySignal(mix.clips[stem], {
-        startFrame,
-        frameCount: BLOCK_FRAME_COUNT,
-      });
-      if (mix.clips[stem].length === 0) return pcm;
-      for (const applyEffect of [...effects[stem], applyFadeOut])
-        applyEffect(pcm, startFrame);
-      return pcm;
+      const clips = mix.clips[stem];
+      if (clips.length === 0) return createStereoPcm(BLOCK_FRAME_COUNT);
+      const bus = mixClips(
+        clips,
+        startFrame + index * BLOCK_FRAME_COUNT,
+        BLOCK_FRAME_COUNT,
+      );
+      for (const applyEffect of effects[stem]) applyEffect(bus);
+      applyFadeOut(bus);
+      return bus.pcm;
     });
   }
 }
 
 /** Each stem has its own reverb and delay, so that muting a stem also removes its tails. */
-function createEffects({ spec, score, clips }: Mix): StemRecord<StemEffect[]> {
+function createEffects({ spec, score }: Mix): StemRecord<BusEffect[]> {
   const { bpm, genre, mood } = spec;
   const { reverbDecaySec } = MOOD_SETTINGS[mood];
   const kickFrames = score.parts
@@ -101,19 +103,12 @@ function createEffects({ spec, score, clips }: Mix): StemRecord<StemEffect[]> {
     .flatMap(({ notes }) =>
       notes.map(note => convertStepsToFrames(note.startStep, bpm)),
     );
-  const createAmbience = (stem: 'melody' | 'vocal') => [
-    createSend(
-      clips[stem],
-      'delaySend',
-      new PingPongDelay(convertStepsToFrames(DELAY_STEP_COUNTS[stem], bpm)),
-    ),
-    createSend(clips[stem], 'reverbSend', new Reverb(reverbDecaySec)),
-  ];
   return {
-    vocal: createAmbience('vocal'),
-    drums: [
-      createSend(clips.drums, 'reverbSend', new Reverb(DRUM_REVERB_DECAY_SEC)),
+    vocal: [
+      createDelay(DELAY_STEP_COUNTS.vocal, bpm),
+      createReverb(reverbDecaySec),
     ],
+    drums: [createReverb(genre.drumReverbDecaySec)],
     bass: [
       createSidechain(
         kickFrames,
@@ -122,7 +117,8 @@ function createEffects({ spec, score, clips }: Mix): StemRecord<StemEffect[]> {
       ),
     ],
     melody: [
-      ...createAmbience('melody'),
+      createDelay(DELAY_STEP_COUNTS.melody, bpm),
+      createReverb(reverbDecaySec),
       createFilterAutomation('lowpass', score.sections, bpm),
       createFilterAutomation('highpass', score.sections, bpm),
       createSidechain(
@@ -134,21 +130,19 @@ function createEffects({ spec, score, clips }: Mix): StemRecord<StemEffect[]> {
   };
 }
 
-function createSend(
-  clips: Clip[],
-  send: 'reverbSend' | 'delaySend',
-  processor: Reverb | PingPongDelay,
-): StemEffect {
-  return (pcm, startFrame) =>
-    processor.processBlock(
-      mixSendSignal(clips, { startFrame, frameCount: BLOCK_FRAME_COUNT }, send),
-      pcm,
-    );
+function createDelay(stepCount: number, bpm: number): BusEffect {
+  const delay = new PingPongDelay(convertStepsToFrames(stepCount, bpm));
+  return ({ delayInput, pcm }) => delay.processBlock(delayInput, pcm);
 }
 
-function createFadeOut(endFrame: number): StemEffect {
+function createReverb(decaySec: number): BusEffect {
+  const reverb = new Reverb(decaySec);
+  return ({ reverbInput, pcm }) => reverb.processBlock(reverbInput, pcm);
+}
+
+function createFadeOut(endFrame: number): BusEffect {
   const fadeFrameCount = convertSecToFrames(FADE_OUT_SEC);
-  return (pcm, startFrame) => {
+  return ({ pcm, startFrame }) => {
     const endOffset = endFrame - startFrame;
     for (const samples of pcm) {
       for (

@@ -1,5 +1,5 @@
 import { Biquad } from '../../dsp/Biquad.js';
-import { convertDbToGain } from '../../pcm.js';
+import type { StereoPcm } from '../../pcm.js';
 import type { Note, Part } from '../composition/score.js';
 import type { NoteRenderer } from '../instruments/createNoteRenderer.js';
 import type { NoteParameters } from '../instruments/sound.js';
@@ -11,55 +11,47 @@ import {
   getStepSec,
 } from '../timing.js';
 import type { TrackSpec } from '../trackSpec.js';
-import { CHANNELS, computeLevelDb } from './channels.js';
-import { mixDrySignal, type Clip } from './clip.js';
-import { measureLoudness } from './loudness.js';
-import { measurePeak } from './signal.js';
+import { CHANNELS, computeLevelDb, type ChannelSettings } from './channels.js';
+import { mixClips, type Clip } from './clip.js';
+import { computePartGain } from './gainStaging.js';
 
 const MAX_SOFT_VELOCITY = 0.7;
-const CALIBRATION_BAR_COUNT = 8;
-/** The highest peak of one part, relative to the loudness of the mix. It keeps short drums out of the limiter. */
-const MAX_PEAK_DB = 6.5;
 /** The golden angle gives nearby pitches distant stereo positions. */
 const PAN_RADIANS_PER_SEMITONE = 2.4;
 
-/** Renders each distinct note of a part once and schedules it at the part's level. */
+/** Returns one clip for each note or chord of a part, at the part's level in the mix. */
 export function renderPartClips(
   { role, notes }: Part,
   renderNote: NoteRenderer,
   spec: TrackSpec,
-  dropFrame: number,
 ): Clip[] {
-  const { highPassHz, pan, spread, reverbSend, delaySend, timingMs } =
-    CHANNELS[role];
+  const { pan, reverbSend, delaySend, timingMs } = CHANNELS[role];
   const random = new Random(spec.seed).fork(`${role} timing`);
   const stepSec = getStepSec(spec.bpm);
-  const renderFilteredNote = memoize((parameters: NoteParameters) => {
-    const pcm = renderNote(parameters);
-    for (const samples of pcm)
-      new Biquad('highpass', highPassHz).processBlock(samples);
-    return pcm;
+  const renderChord = createChordRenderer(renderNote, CHANNELS[role]);
+  const clips = groupChords(notes).map(chord => {
+    const [{ startStep, velocity }] = chord;
+    const startSec =
+      startStep * stepSec + random.nextFloat(-timingMs, timingMs) / 1000;
+    return {
+      pcm: renderChord(chord.map(note => getParameters(note, stepSec))),
+      startFrame: Math.max(0, convertSecToFrames(startSec)),
+      gain: velocity,
+      pan,
+      reverbSend,
+      delaySend,
+    };
   });
-  const clips = notes.map(note => ({
-    pcm: renderFilteredNote(getParameters(note, stepSec)),
-    startFrame: Math.max(
-      0,
-      convertSecToFrames(
-        note.startStep * stepSec + random.nextFloat(-timingMs, timingMs) / 1000,
-      ),
-    ),
-    gain: note.velocity,
-    pan: pan + spread * Math.sin(PAN_RADIANS_PER_SEMITONE * note.pitch),
-    reverbSend,
-    delaySend,
-  }));
-  const partGain = computePartGain(
-    clips,
-    computeLevelDb(role, spec),
-    spec.bpm,
-    dropFrame,
-  );
+  const partGain = computePartGain(clips, computeLevelDb(role, spec));
   return clips.map(clip => ({ ...clip, gain: clip.gain * partGain }));
+}
+
+/** Groups the notes that start together. */
+function groupChords(notes: Note[]): Note[][] {
+  const chords = new Map<number, Note[]>();
+  for (const note of notes)
+    chords.set(note.startStep, [...(chords.get(note.startStep) ?? []), note]);
+  return [...chords.values()];
 }
 
 function getParameters(
@@ -74,18 +66,29 @@ function getParameters(
   };
 }
 
-/** Measures the part where it first plays from the drop on, or from its start if it ends before the drop. */
-function computePartGain(
-  clips: Clip[],
-  levelDb: number,
-  bpm: number,
-  dropFrame: number,
-): number {
-  const frameCount = convertBarsToFrames(CALIBRATION_BAR_COUNT, bpm);
-  const startFrame =
-    clips.find(clip => clip.startFrame >= dropFrame)?.startFrame ??
-    clips[0].startFrame;
-  const pcm = mixDrySignal(clips, { startFrame, frameCount });
-  const maxGain = convertDbToGain(MAX_PEAK_DB) / measurePeak(pcm);
-  return Math.min(maxGain, convertDbToGain(levelDb - measureLoudness(pcm)));
+/** Returns a function that strums a chord across the stereo field. Each distinct note and chord is rendered once. */
+function createChordRenderer(
+  renderNote: NoteRenderer,
+  { highPassHz, spread, timingMs }: ChannelSettings,
+) {
+  const renderFilteredNote = memoize((note: NoteParameters) => {
+    const pcm = renderNote(note);
+    for (const samples of pcm)
+      new Biquad('highpass', highPassHz).processBlock(samples);
+    return pcm;
+  });
+  return memoize((chord: NoteParameters[]): StereoPcm => {
+    const clips = chord.map((note, index) => ({
+      pcm: renderFilteredNote(note),
+      startFrame: convertSecToFrames((index * timingMs) / 1000),
+      gain: 1,
+      pan: spread * Math.sin(PAN_RADIANS_PER_SEMITONE * note.pitch),
+      reverbSend: 0,
+      delaySend: 0,
+    }));
+    const frameCount = Math.max(
+      ...clips.map(({ startFrame, pcm }) => startFrame + pcm[0].length),
+    );
+    return mixClips(clips, 0, frameCount).pcm;
+  });
 }

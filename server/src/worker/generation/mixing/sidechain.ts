@@ -1,6 +1,6 @@
 import { convertSecToFrames } from '../timing.js';
 import { multiplySamples } from './signal.js';
-import type { StemEffect } from './stemEffect.js';
+import type { BusEffect } from './clip.js';
 
 /** The gain starts to fall before the kick, so that it is down when the transient arrives. */
 const ATTACK_SEC = 0.006;
@@ -11,7 +11,7 @@ export function createSidechain(
   kickFrames: number[],
   depth: number,
   releaseSec: number,
-): StemEffect {
+): BusEffect {
   const attackFrameCount = convertSecToFrames(ATTACK_SEC);
   const releaseFrameCount = convertSecToFrames(releaseSec);
   const frameCount =
@@ -24,7 +24,7 @@ export function createSidechain(
     );
     return 1 - (depth * (1 - Math.cos(Math.PI * amount))) / 2;
   });
-  return (pcm, startFrame) => {
+  return ({ pcm, startFrame }) => {
     for (const kickFrame of kickFrames) {
       const offset = kickFrame - attackFrameCount - startFrame;
       if (offset >= pcm[0].length || offset + frameCount <= 0) continue;

@@ -1,6 +1,9 @@
-import { STEM_NAMES } from '../../../models/stems.js';
+import { mapStems } from '../../../models/stems.js';
 import type { StemPcm, StereoPcm } from '../../pcm.js';
 import type { Random } from '../random.js';
+
+/** Keeps a filter's state from decaying into denormal numbers, which are slow, during silence. */
+export const DENORMAL_OFFSET = 1e-20;
 
 /** Uniform noise of this amplitude has unit power. */
 const UNIT_NOISE_AMPLITUDE = Math.sqrt(3);
@@ -29,7 +32,6 @@ export function addSamples(
   source: Float32Array,
   gain: number,
 ): void {
-  if (gain === 0) return;
   const frameCount = Math.min(target.length, source.length);
   for (let frame = 0; frame < frameCount; frame++)
     target[frame] += gain * source[frame];
@@ -69,20 +71,22 @@ export function computePanGains(pan: number): [number, number] {
   return [Math.sqrt(1 - pan), Math.sqrt(1 + pan)];
 }
 
-/** Adds the complex product of two spectra, packed as by `RealFft`, to `sum`. */
-export function addSpectrumProduct(
-  sum: Float32Array,
+/** Multiplies two spectra that are packed as by `RealFft`. `product` may be either of them. */
+export function multiplySpectra(
   first: Float32Array,
   second: Float32Array,
+  product: Float32Array,
 ): void {
-  sum[0] += first[0] * second[0];
-  sum[1] += first[1] * second[1];
-  for (let real = 2; real < sum.length; real += 2) {
-    const imaginary = real + 1;
-    sum[real] +=
-      first[real] * second[real] - first[imaginary] * second[imaginary];
-    sum[imaginary] +=
-      first[real] * second[imaginary] + first[imaginary] * second[real];
+  product[0] = first[0] * second[0];
+  product[1] = first[1] * second[1];
+  for (let index = 2; index < product.length; index += 2) {
+    const firstReal = first[index];
+    const firstImaginary = first[index + 1];
+    const secondReal = second[index];
+    const secondImaginary = second[index + 1];
+    product[index] = firstReal * secondReal - firstImaginary * secondImaginary;
+    product[index + 1] =
+      firstReal * secondImaginary + firstImaginary * secondReal;
   }
 }
 
@@ -97,9 +101,13 @@ export function interpolateFrequency(
 
 export function sumStems(stems: StemPcm): StereoPcm {
   return mapChannels(channel => {
-    const [first, ...others] = STEM_NAMES.map(stem => stems[stem][channel]);
-    const sum = first.slice();
-    for (const samples of others) addSamples(sum, samples, 1);
+    const { vocal, drums, bass, melody } = mapStems(
+      stem => stems[stem][channel],
+    );
+    const sum = new Float32Array(drums.length);
+    for (let frame = 0; frame < sum.length; frame++) {
+      sum[frame] = vocal[frame] + drums[frame] + bass[frame] + melody[frame];
+    }
     return sum;
   });
 }

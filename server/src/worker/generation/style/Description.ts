@@ -20,9 +20,10 @@ const WORD_CHARACTER = '[a-z0-9а-я]';
 const NEGATORS =
   "no, not, non, without, w/o, never, zero, minus, avoid, skip, hate, except, don't, dont, leave out, instead of, anything but, sin, sans, pas de, ohne, kein, keine, senza, sem, без, 不要, 没有, 🚫";
 const TRAILING_NEGATORS = ' ?(?:free|less)\\b|なし|無し| ?없이';
-/** These end a negation, as in "no vocals just piano". */
-const NEGATION_TERMINATORS =
-  'just, only, but, with, and, plus, too, vocal, lyric, word, singing';
+/** These end a negation, as in "no frills just piano". */
+const NEGATION_TERMINATORS = 'just, only, but, with, and, plus, too';
+/** These can be listed among instruments, as in "no vocals or piano". */
+const VOCAL_NOUNS = 'vocal, voice, lyric, word, singing, singer';
 const INTENSIFIERS = 'too, very, so, a, an, any, that, want, be, make it';
 const CONJUNCTIONS = 'or, nor, and, &, /, ni, ou, oder, и';
 
@@ -66,7 +67,10 @@ const KEYWORD = createPattern(
   ].flatMap(Object.values<string>),
 );
 const NEGATOR = createPattern(NEGATORS);
-const INSTRUMENT = createPattern(...Object.values(INSTRUMENT_KEYWORDS));
+const INSTRUMENT = createPattern(
+  VOCAL_NOUNS,
+  ...Object.values(INSTRUMENT_KEYWORDS),
+);
 const MODIFIERS = `(?:(?!${createPattern(NEGATION_TERMINATORS)})${WORD_CHARACTER}+ ){0,2}?`;
 /** A comma continues a list only if a conjunction closes it: "no piano, guitar or strings". */
 const LIST_TAIL = `(?:(?:, ${INSTRUMENT})*,? ?${createPattern(CONJUNCTIONS)} ?${INSTRUMENT})*`;

@@ -33,11 +33,12 @@ import {
   VOICE_NAMES,
   type GenreName,
   type InstrumentFamily,
+  type Mood,
   type Style,
 } from './style.js';
 
 /** Priors and thresholds are on the scale of cosine similarity. */
-const TYPICAL_LABEL_PRIOR = 0.05;
+const TYPICAL_LABEL_PRIOR = 0.08;
 const PRIOR_PER_TEMPO_OCTAVE = -0.6;
 const MAX_TIE_BREAK = 0.01;
 const MIN_SUGGESTION_SCORE = 0.25;
@@ -101,8 +102,9 @@ export async function resolveStyle(
     return candidates[findMaxIndex(scores)];
   }
 
+  const requestedMoods = description.findLabels(MOODS, MOOD_KEYWORDS).requested;
   const genre = await chooseLabel(GENRE, label =>
-    computeTempoPrior(label, bpm),
+    computeGenrePrior(label, bpm, requestedMoods),
   );
   const { typicalMoods, typicalVoice, typicalDelivery } = GENRES[genre];
   const mood = await chooseLabel(MOOD, preferLabels(typicalMoods));
@@ -139,9 +141,18 @@ function listCandidates<Label>(
   );
 }
 
-function computeTempoPrior(genre: GenreName, bpm: number): number {
+function computeGenrePrior(
+  genre: GenreName,
+  bpm: number,
+  requestedMoods: Mood[],
+): number {
+  const { typicalBpm, typicalMoods } = GENRES[genre];
+  const moodPrior = Math.max(
+    0,
+    ...requestedMoods.map(preferLabels(typicalMoods)),
+  );
   return (
-    PRIOR_PER_TEMPO_OCTAVE * Math.abs(Math.log2(bpm / GENRES[genre].typicalBpm))
+    moodPrior + PRIOR_PER_TEMPO_OCTAVE * Math.abs(Math.log2(bpm / typicalBpm))
   );
 }
 
@@ -151,7 +162,7 @@ function preferLabels(
   return label => (typicalLabels.includes(label) ? TYPICAL_LABEL_PRIOR : 0);
 }
 
-/** Returns the instruments that the description's setting clearly implies, such as a choir for a cathedral. */
+/** Returns at most one instrument that the description's setting clearly implies, such as a choir for a cathedral. */
 async function suggestFamilies(
   embedding: number[] | null,
   excluded: InstrumentFamily[],
@@ -161,8 +172,9 @@ async function suggestFamilies(
     SUGGESTED_FAMILIES,
     FAMILY_SENTENCES,
   );
-  return SUGGESTED_FAMILIES.filter(
-    (family, index) =>
-      scores[index] >= MIN_SUGGESTION_SCORE && !excluded.includes(family),
-  );
+  const index = findMaxIndex(scores);
+  const family = SUGGESTED_FAMILIES[index];
+  return scores[index] >= MIN_SUGGESTION_SCORE && !excluded.includes(family)
+    ? [family]
+    : [];
 }

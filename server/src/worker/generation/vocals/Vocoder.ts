@@ -4,8 +4,9 @@ import { createHannWindow } from '../../dsp/window.js';
 import { SAMPLE_RATE } from '../../pcm.js';
 import {
   addSamples,
-  addSpectrumProduct,
   applyFadeOut,
+  applySaturation,
+  multiplySpectra,
 } from '../mixing/signal.js';
 import type { Random } from '../random.js';
 import type { Delivery } from '../style/style.js';
@@ -15,6 +16,8 @@ import { createExcitation } from './excitation.js';
 import { computePitch, findNoteIndex } from './pitchContour.js';
 import { isVowel, type Speech } from './speech.js';
 import { RESPONSE_SIZE, VocalTract } from './VocalTract.js';
+
+export const OUTPUT_RMS_LEVEL = 0.2;
 
 const HOP_FRAME_COUNT = RESPONSE_SIZE / 4;
 const WINDOW = createHannWindow(2 * HOP_FRAME_COUNT);
@@ -51,7 +54,7 @@ export class Vocoder {
     );
   }
 
-  /** Returns mono samples from time 0, with vowels at an RMS level near 1. */
+  /** Returns mono samples from time 0, at `OUTPUT_RMS_LEVEL` over the length of the notes. */
   renderPerformance(
     { notes, delivery, detuneSemitones }: Performance,
     random: Random,
@@ -85,8 +88,20 @@ export class Vocoder {
         output.subarray(frame),
       );
     }
+    saturateToLevel(output, notes[notes.length - 1].endSec - notes[0].startSec);
     return output;
   }
+}
+
+/** Normalizes the level and rounds off the glottal peaks, which would otherwise drive the limiter. */
+function saturateToLevel(samples: Float32Array, durationSec: number): void {
+  let energy = 0;
+  for (let frame = 0; frame < samples.length; frame++)
+    energy += samples[frame] * samples[frame];
+  applySaturation(
+    samples,
+    OUTPUT_RMS_LEVEL / Math.sqrt(energy / convertSecToFrames(durationSec)),
+  );
 }
 
 function getSourceTime(
@@ -110,7 +125,7 @@ function computeLevelingGain(
 function createGrainFilter() {
   const fft = getRealFft(RESPONSE_SIZE);
   const spectrum = new Float32Array(RESPONSE_SIZE);
-  const filtered = new Float32Array(RESPONSE_SIZE);
+
   return (
     grain: Float32Array,
     response: Float32Array,
@@ -122,8 +137,8 @@ function createGrainFilter() {
       spectrum[index] = (grain[index] * WINDOW[index] * gain) / RESPONSE_SIZE;
     }
     fft.forward(spectrum, spectrum);
-    addSpectrumProduct(filtered.fill(0), spectrum, response);
-    fft.inverse(filtered, filtered);
-    addSamples(output, filtered, 1);
+    multiplySpectra(spectrum, response, spectrum);
+    fft.inverse(spectrum, spectrum);
+    addSamples(output, spectrum, 1);
   };
 }

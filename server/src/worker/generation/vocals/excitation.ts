@@ -2,7 +2,7 @@ import { Midi } from 'tonal';
 import { Biquad } from '../../dsp/Biquad.js';
 import { SAMPLE_RATE } from '../../pcm.js';
 import { createNoise } from '../mixing/signal.js';
-import type { Random } from '../random.js';
+import { Random } from '../random.js';
 import { convertSecToFrames } from '../timing.js';
 import type { Segment } from './alignment.js';
 
@@ -14,8 +14,9 @@ const SOURCE_GAINS = {
   voicedFricative: { pulse: 0.75, noise: 0, breath: 0.9 },
   unvoiced: { pulse: 0, noise: 1, breath: 0 },
 };
-const NOISE_HIGH_PASS_HZ = 450;
-const BREATH_HIGH_PASS_HZ = 3500;
+const NOISE_FRAME_COUNT = 2 ** 16;
+const FRICATIVE_NOISE = createFilteredNoise(450);
+const BREATH_NOISE = createFilteredNoise(3500);
 /** Per-frame coefficient of the crossfade between sources; a time constant of 4.5 ms. */
 const GAIN_SMOOTHING = 0.005;
 const SINC_RADIUS = 6;
@@ -28,10 +29,7 @@ export function createExcitation(
 ): Float32Array {
   const frameCount = convertSecToFrames(segments[segments.length - 1].endSec);
   const excitation = createPulseTrain(frameCount, getPitch);
-  const noise = createNoise(frameCount, random);
-  const breath = noise.slice();
-  new Biquad('highpass', NOISE_HIGH_PASS_HZ).processBlock(noise);
-  new Biquad('highpass', BREATH_HIGH_PASS_HZ).processBlock(breath);
+  const noiseOffset = random.nextInt(0, NOISE_FRAME_COUNT);
   const gains = { pulse: 0, noise: 0, breath: 0 };
   let frame = convertSecToFrames(segments[0].startSec);
   excitation.fill(0, 0, frame);
@@ -45,13 +43,20 @@ export function createExcitation(
       gains.pulse += GAIN_SMOOTHING * (target.pulse - gains.pulse);
       gains.noise += GAIN_SMOOTHING * (target.noise - gains.noise);
       gains.breath += GAIN_SMOOTHING * (target.breath - gains.breath);
+      const noiseFrame = (frame + noiseOffset) % NOISE_FRAME_COUNT;
       excitation[frame] =
         gains.pulse * excitation[frame] +
-        gains.noise * noise[frame] +
-        gains.breath * breath[frame];
+        gains.noise * FRICATIVE_NOISE[noiseFrame] +
+        gains.breath * BREATH_NOISE[noiseFrame];
     }
   }
   return excitation;
+}
+
+function createFilteredNoise(highPassHz: number): Float32Array {
+  const noise = createNoise(NOISE_FRAME_COUNT, new Random(highPassHz));
+  new Biquad('highpass', highPassHz).processBlock(noise);
+  return noise;
 }
 
 function getSourceGains(phonemeName: string) {

@@ -1,7 +1,6 @@
 import { convertDbToGain } from '../../pcm.js';
 import { memoize } from '../memoize.js';
 import type { Clip } from '../mixing/clip.js';
-import { measureLoudness } from '../mixing/loudness.js';
 import {
   getEndStep,
   type VocalLayer,
@@ -11,7 +10,7 @@ import type { Random } from '../random.js';
 import type { Delivery } from '../style/style.js';
 import { convertSecToFrames, getStepSec } from '../timing.js';
 import { synthesizeSpeech } from './speech.js';
-import { Vocoder, type Performance } from './Vocoder.js';
+import { OUTPUT_RMS_LEVEL, Vocoder, type Performance } from './Vocoder.js';
 import type { Voice } from './voices.js';
 
 interface LayerSettings {
@@ -35,7 +34,9 @@ const LAYER_SETTINGS: Record<VocalLayer, LayerSettings> = {
 /** A rap is drier than a sung line, so that its words stay distinct. */
 const SEND_FACTORS: Record<Delivery, number> = { sung: 1, rap: 0.35 };
 /** Time before a line's first note, for its opening consonants. */
-const LEAD_IN_SEC = 0.5;
+const LEAD_IN_SEC = 0.4;
+/** The RMS level at which a voice in both channels measures about 0 LUFS. */
+const REFERENCE_RMS_LEVEL = Math.SQRT1_2;
 const MAX_TIMING_OFFSET_SEC = 0.003;
 
 /** Speaks each distinct text once and performs it for every line that has it. */
@@ -48,19 +49,13 @@ export async function renderVocalClips(
   const clips: Clip[] = [];
   for (const text of new Set(lines.map(line => line.text))) {
     const vocoder = new Vocoder(await synthesizeSpeech(text, voice));
-    const renderTake = memoize((performance: Performance) => {
-      const samples = vocoder.renderPerformance(performance, random);
-      return {
-        samples,
-        loudnessLufs: measureLoudness([samples.slice(), samples.slice()]),
-      };
-    });
+    const renderTake = memoize((performance: Performance) =>
+      vocoder.renderPerformance(performance, random),
+    );
     for (const line of lines.filter(candidate => candidate.text === text)) {
       const { levelDb, pan, delaySec, reverbSend, delaySend } =
         LAYER_SETTINGS[line.layer];
-      const { samples, loudnessLufs } = renderTake(
-        createPerformance(line, bpm),
-      );
+      const samples = renderTake(createPerformance(line, bpm));
       const offsetSec =
         delaySec -
         LEAD_IN_SEC +
@@ -70,7 +65,9 @@ export async function renderVocalClips(
         startFrame: convertSecToFrames(
           line.notes[0].startStep * getStepSec(bpm) + offsetSec,
         ),
-        gain: convertDbToGain(levelDb - loudnessLufs),
+        gain:
+          (convertDbToGain(levelDb + line.gainDb) * REFERENCE_RMS_LEVEL) /
+          OUTPUT_RMS_LEVEL,
         pan,
         reverbSend: reverbSend * SEND_FACTORS[line.delivery],
         delaySend: delaySend * SEND_FACTORS[line.delivery],

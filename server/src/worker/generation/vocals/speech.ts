@@ -13,6 +13,13 @@ const INT16_FULL_SCALE = 32768;
 /** Slower speech is articulated more fully. */
 const DURATION_STRETCH = 1.15;
 const PAUSE_PHONEME = 'pau';
+/** Words that Flite mispronounces, such as "bass" as the fish. */
+const RESPELLINGS = new Map([
+  ['bass', 'base'],
+  ['live', 'liv'],
+  ["i'm", 'ime'],
+  ["we're", 'weer'],
+]);
 
 export interface Phoneme {
   /** ARPAbet, in lower case. */
@@ -47,8 +54,8 @@ export async function synthesizeSpeech(
         ['--setf', `duration_stretch=${DURATION_STRETCH}`],
         ['--setf', `int_f0_target_mean=${voice.speechHz}`],
         ['--setf', 'int_f0_target_stddev=0'],
-        // Flite would pause at a comma.
-        ['-t', text.replaceAll(',', ''), '-o', WAV_FILE_NAME],
+
+        ['-t', respellText(text), '-o', WAV_FILE_NAME],
       ].flat(),
     );
     return {
@@ -59,6 +66,14 @@ export async function synthesizeSpeech(
   } finally {
     await rm(directory, { recursive: true });
   }
+}
+
+/** Also drops commas, at which Flite would pause. */
+function respellText(text: string): string {
+  return text
+    .split(/[ ,]+/)
+    .map(word => RESPELLINGS.get(word.toLowerCase()) ?? word)
+    .join(' ');
 }
 
 /** Runs Flite in `directory` and returns its standard output. */

@@ -19,7 +19,7 @@ export const HOME_LYRICS: ThemeLyrics = {
     {
       couplet: [
         'We were young and days were long',
-        'I still know our little song',
+        'I still know that little song',
       ],
       tag: 'days were long',
     },

@@ -31,7 +31,7 @@ export const LOVE_LYRICS: ThemeLyrics = {
     rap: [
       [
         'Met you on Monday and lost the whole week',
-        "Had all the answers but I couldn't speak",
+        'Had all the answers but no way to speak',
       ],
       [
         "You take the window and I'll take the aisle",

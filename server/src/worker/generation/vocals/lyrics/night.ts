@@ -14,7 +14,7 @@ export const NIGHT_LYRICS: ThemeLyrics = {
       tag: 'down the street',
     },
     {
-      couplet: ['Keep the morning far away', 'Midnight is our kind of day'],
+      couplet: ['Keep the morning far away', 'Midnight is my kind of day'],
       tag: 'far away',
     },
   ],

@@ -26,7 +26,7 @@ export const OCEAN_LYRICS: ThemeLyrics = {
       ['Salt is drying on the sail', 'Moon has left a silver trail'],
       ['Harbor lights are growing small', 'I can hear the water call'],
       ['Coral cities far below', 'Swaying where the currents go'],
-      ['Drop the anchor, close my eyes', 'Feel the ocean fall and rise'],
+      ['Drop the anchor, shut my eyes', 'Feel the ocean fall and rise'],
     ],
     rap: [
       [

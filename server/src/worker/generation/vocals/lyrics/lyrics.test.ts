@@ -1,0 +1,44 @@
+import { describe, expect, it } from 'vitest';
+import { isVowel, synthesizeSpeech } from '../speech.js';
+import { COMMON_VERSES } from './commonVerses.js';
+import { LYRICS } from './lyrics.js';
+
+/** Flite's diphone voice has the same lexicon as the singing voices and is much faster. */
+const FAST_VOICE = { fliteVoice: 'kal', speechHz: 100 };
+
+/** Speaks all lines at once and separates them at the pauses. */
+async function findLinesOfOtherLength(lines, syllableCount) {
+  const { phonemes } = await synthesizeSpeech(lines.join('; '), FAST_VOICE);
+  const counts = [];
+  phonemes.forEach((phoneme, index) => {
+    if (phoneme.startSec !== phonemes[index - 1]?.endSec) counts.push(0);
+    if (isVowel(phoneme)) counts[counts.length - 1]++;
+  });
+  return lines.filter((_, index) => counts[index] !== syllableCount);
+}
+
+describe.each([
+  ...Object.entries(LYRICS),
+  ['common', { hooks: [], verses: COMMON_VERSES }],
+])('the %s lyrics', (_, { hooks, verses }) => {
+  it('have seven syllables in each sung line', async () => {
+    const lines = [
+      ...hooks.map(({ couplet }) => couplet),
+      ...verses.sung,
+    ].flat();
+
+    expect(await findLinesOfOtherLength(lines, 7)).toEqual([]);
+  });
+
+  it('have ten syllables in each rapped line', async () => {
+    expect(await findLinesOfOtherLength(verses.rap.flat(), 10)).toEqual([]);
+  });
+});
+
+it('has three syllables in each tag', async () => {
+  const tags = Object.values(LYRICS).flatMap(({ hooks }) =>
+    hooks.map(({ tag }) => tag),
+  );
+
+  expect(await findLinesOfOtherLength(tags, 3)).toEqual([]);
+});
