@@ -8,7 +8,7 @@ import { useAppServices } from '../../contexts/AppServicesContext';
 
 export function useRewardedUnlock(trackId: string) {
   const { apiClient, platform } = useAppServices();
-  const { engine } = useAccountServices();
+  const { engine, library } = useAccountServices();
   const queryClient = useQueryClient();
   // Kept until the server answers, so that a failed request does not cost a second video.
   const [savedReceipt, setSavedReceipt] = useState<string | null>(null);
@@ -27,6 +27,7 @@ export function useRewardedUnlock(trackId: string) {
       setSavedReceipt(receipt);
       await unlockTrack(apiClient, { trackId, receipt });
       await queryClient.invalidateQueries({ queryKey: TRACKS_QUERY_KEY });
+      library.downloads.requestDownload(trackId);
       return 'unlocked';
     },
     onError(error) {
