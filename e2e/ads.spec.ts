@@ -3,6 +3,7 @@ import {
   getButton,
   getHeading,
   getText,
+  LANDSCAPE_VIEWPORT,
   pressButton,
   setOutcomes,
   signInToNewAccount,
@@ -55,6 +56,7 @@ test('returning to the Library after 10 minutes shows an interstitial', async ({
 }) => {
   await signInToNewAccount(page);
   await pressButton(page, 'Open console');
+  await page.setViewportSize(LANDSCAPE_VIEWPORT);
 
   await page.clock.setSystemTime(Date.now() + 11 * 60_000);
   await pressButton(page, 'Library');

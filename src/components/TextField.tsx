@@ -1,10 +1,13 @@
 import { useState, type ReactNode, type Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { Column, Row, TOUCH_TARGET_SIZE } from '../theme/layout';
 import type { ColorName } from '../theme/themes';
 import { Icon, type IconName } from './Icon';
 import { MAX_FONT_SCALE, Text } from './Text';
+
+/** Android draws the selection in exactly the given colour; iOS lightens it. */
+const SELECTION_ALPHA = Platform.OS === 'android' ? '66' : 'ff';
 
 const Frame = styled(Row)<{ $outline: ColorName }>`
   padding-left: 12px;
@@ -65,7 +68,9 @@ export function TextField({
         <Input
           aria-label={label}
           placeholderTextColor={theme.colors.textSecondary}
-          selectionColor={theme.colors.accent}
+          cursorColor={theme.colors.accent}
+          selectionHandleColor={theme.colors.accent}
+          selectionColor={theme.colors.accent + SELECTION_ALPHA}
           keyboardAppearance={theme.name}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           {...inputProps}

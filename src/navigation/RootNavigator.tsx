@@ -65,7 +65,13 @@ const accountScreens = (
         component={DeckLoadScreen}
         options={CONSOLE_OPTIONS}
       />
-      <Stack.Screen name="Unlock" component={UnlockScreen} />
+      <Stack.Screen
+        name="Unlock"
+        component={UnlockScreen}
+        options={({ navigation }) =>
+          isConsoleVisible(navigation.getState().routes) ? CONSOLE_OPTIONS : {}
+        }
+      />
     </Stack.Group>
   </>
 );

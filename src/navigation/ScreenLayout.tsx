@@ -1,15 +1,23 @@
-import { useIsFocused, useRoute } from '@react-navigation/native';
+import {
+  useIsFocused,
+  useNavigationState,
+  useRoute,
+} from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StatusBar } from 'react-native';
 import { ThemeProvider, useTheme } from 'styled-components/native';
 import { OverlayHost } from '../components/OverlayHost';
 import { THEMES } from '../theme/themes';
-import { isConsoleRoute } from './routes';
+import { isConsoleVisible } from './routes';
 
 /** Wraps every screen. The focused screen hosts the overlays, so that they appear above a native modal. */
 export function ScreenLayout({ children }: { children: ReactNode }) {
   const isFocused = useIsFocused();
-  const isConsole = isConsoleRoute(useRoute().name);
+  const { key } = useRoute();
+  const isConsole = useNavigationState(({ routes }) => {
+    const routeIndex = routes.findIndex(route => route.key === key);
+    return isConsoleVisible(routes.slice(0, routeIndex + 1));
+  });
   const appTheme = useTheme();
   return (
     <ThemeProvider theme={isConsole ? THEMES.dark : appTheme}>

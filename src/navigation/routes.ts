@@ -33,6 +33,12 @@ export function isConsoleRoute(routeName: string): boolean {
   return routeName === 'Console' || routeName === 'DeckLoad';
 }
 
+/** True when `routes`, a stack from the bottom up, ends in the Console or a dialog over it. */
+export function isConsoleVisible(routes: readonly { name: string }[]): boolean {
+  const topRoute = routes.filter(({ name }) => name !== 'Unlock').at(-1);
+  return topRoute !== undefined && isConsoleRoute(topRoute.name);
+}
+
 declare global {
   namespace ReactNavigation {
     interface RootParamList extends RouteParams {}
