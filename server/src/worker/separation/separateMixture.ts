@@ -11,7 +11,7 @@ export interface ModelSettings {
   threadCount: number;
 }
 
-/** Loads the model for one mixture. Loading takes under a second, and an idle session would hold 1 GB. */
+/** Loads the model for one mixture. Loading takes under a second, and an idle session would hold 500 MB. */
 export async function* separateMixture(
   mixture: AsyncIterable<StereoPcm>,
   { modelPath, cacheDirectory, threadCount }: ModelSettings,

@@ -1,6 +1,7 @@
 import onnxProto, { type onnx } from 'onnx-proto';
 
-const { AttributeProto, ModelProto, NodeProto, TensorProto } = onnxProto.onnx;
+const { AttributeProto, GraphProto, ModelProto, NodeProto, TensorProto } =
+  onnxProto.onnx;
 
 export type GraphNode = onnx.NodeProto;
 
@@ -17,17 +18,19 @@ export const RUNTIME_DOMAIN = 'com.microsoft';
 /** An editable ONNX graph. Nodes refer to values (inputs, constants and node outputs) by name. */
 export class ModelGraph {
   private readonly model: onnx.ModelProto;
+  private readonly graph: onnx.GraphProto;
   private readonly constants = new Map<string, onnx.TensorProto>();
   private readonly producers = new Map<string, GraphNode>();
   private addedValueCount = 0;
 
   constructor(modelBytes: Uint8Array) {
     this.model = ModelProto.decode(modelBytes);
-    for (const fields of this.model.graph?.initializer ?? []) {
+    this.graph = new GraphProto(this.model.graph ?? {});
+    for (const fields of this.graph.initializer) {
       const tensor = new TensorProto(fields);
       this.constants.set(tensor.name, tensor);
     }
-    for (const fields of this.model.graph?.node ?? []) this.insertNode(fields);
+    for (const fields of this.graph.node) this.insertNode(fields);
   }
 
   findNodes(opType: string): GraphNode[] {
@@ -106,6 +109,14 @@ export class ModelGraph {
     });
   }
 
+  /** Clears the size that each input and output declares for its first axis. */
+  makeBatchAxisDynamic(): void {
+    const { input, output } = this.graph;
+    for (const { type } of [...input, ...output]) {
+      type?.tensorType?.shape?.dim?.splice(0, 1, {});
+    }
+  }
+
   /** Serializes the nodes and constants that the outputs depend on, in topological order. */
   encode(): Uint8Array {
     const usedValues = new Set<string>();
@@ -118,9 +129,9 @@ export class ModelGraph {
       node.input.forEach(visitValue);
       sortedNodes.add(node);
     };
-    this.model.graph?.output?.forEach(({ name }) => visitValue(name ?? ''));
+    this.graph.output.forEach(({ name }) => visitValue(name ?? ''));
     const graph = {
-      ...this.model.graph,
+      ...this.graph,
       node: [...sortedNodes],
       initializer: [...this.constants.values()].filter(({ name }) =>
         usedValues.has(name),

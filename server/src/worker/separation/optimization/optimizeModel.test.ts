@@ -10,10 +10,10 @@ import { computeSnrDb } from '../../../../test/support/signals.js';
 import { createSession } from '../createSession.js';
 import { foldGroupNorm } from './foldGroupNorm.js';
 import { fuseAttention } from './fuseAttention.js';
+import { hideBatchSize } from './hideBatchSize.js';
 import { ModelGraph } from './ModelGraph.js';
 import { foldConstants } from './optimizeModel.js';
 import { quantizeLinearLayers } from './quantizeLinearLayers.js';
-import { splitGatedConvolutions } from './splitGatedConvolutions.js';
 
 const { ModelProto, TensorProto } = onnxProto.onnx;
 /** An exact rewrite differs only by float rounding, in sums of up to 8 million elements. */
@@ -108,15 +108,6 @@ it.each([
     },
   ],
   [
-    'splitGatedConvolutions preserves a gated linear unit',
-    {
-      rewrite: splitGatedConvolutions,
-      inputs: { '/decoder.3/Add': [1, 48, 8, 336] },
-      output: '/decoder.3/Mul',
-      removedOpType: 'Split',
-    },
-  ],
-  [
     'quantizeLinearLayers approximates a layer',
     {
       rewrite: quantizeLinearLayers,
@@ -157,3 +148,17 @@ it.each([
     expect(computeSnrDb(expected, actual)).toBeGreaterThan(minSnrDb);
   },
 );
+
+it('hideBatchSize preserves an encoder layer and leaves no fixed shape', async () => {
+  const graph = await extractSubgraph(['/encoder.3/Mul_1'], '/encoder.3/Mul_2');
+  const inputShapes = [[1, 384, 8, 336]];
+  const expected = await runOnNoise(graph, inputShapes);
+
+  hideBatchSize(graph);
+
+  const actual = await runOnNoise(graph, inputShapes);
+  for (const { input } of graph.findNodes('Reshape')) {
+    expect(graph.readIntegers(input[1])).toContain(-1);
+  }
+  expect(computeSnrDb(expected, actual)).toBeGreaterThan(EXACT_SNR_DB);
+});

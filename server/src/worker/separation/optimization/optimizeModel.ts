@@ -2,12 +2,12 @@ import { readFile, writeFile } from 'node:fs/promises';
 import { createSession } from '../createSession.js';
 import { foldGroupNorm } from './foldGroupNorm.js';
 import { fuseAttention } from './fuseAttention.js';
+import { hideBatchSize } from './hideBatchSize.js';
 import { ModelGraph } from './ModelGraph.js';
 import { quantizeLinearLayers } from './quantizeLinearLayers.js';
-import { splitGatedConvolutions } from './splitGatedConvolutions.js';
 
 /** Part of the cache key. Increase it when a rewrite changes. */
-export const OPTIMIZER_VERSION = 1;
+export const OPTIMIZER_VERSION = 2;
 
 export async function optimizeModel(
   modelPath: string,
@@ -17,8 +17,8 @@ export async function optimizeModel(
   const graph = new ModelGraph(await readFile(outputPath));
   fuseAttention(graph);
   foldGroupNorm(graph);
-  splitGatedConvolutions(graph);
   quantizeLinearLayers(graph);
+  hideBatchSize(graph);
   await writeFile(outputPath, graph.encode());
 }
 
