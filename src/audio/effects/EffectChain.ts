@@ -6,22 +6,20 @@ import { createEcho } from './createEcho';
 import { createFlanger } from './createFlanger';
 import { createGate } from './createGate';
 import { createPhaser } from './createPhaser';
-import { createReverb } from './createReverb';
 import type { BeatClock } from './Effect';
 import type { EffectName } from './effectNames';
 import { type EffectFactory, EffectSlot } from './EffectSlot';
 
-// In signal order. Roll is absent because the deck plays it.
+// In signal order. The deck plays the roll before these, and `SharedReverb` follows them.
 const EFFECT_FACTORIES: [EffectName, EffectFactory][] = [
   ['bitcrush', createBitcrush],
   ['flanger', createFlanger],
   ['phaser', createPhaser],
   ['gate', createGate],
   ['echo', createEcho],
-  ['reverb', createReverb],
 ];
-// 120 BPM, until a track is loaded.
-const INITIAL_CLOCK: BeatClock = {
+/** 120 BPM, until a track is loaded. */
+export const INITIAL_CLOCK: BeatClock = {
   beatLengthFrames: SAMPLE_RATE / 2,
   beatFrame: 0,
 };
@@ -29,11 +27,12 @@ const INITIAL_CLOCK: BeatClock = {
 /** One deck's effects in series. */
 export class EffectChain {
   readonly input: GraphNode;
+  readonly output: GraphNode;
   /** Sounding effects follow a new clock on the next `update`. */
   clock = INITIAL_CLOCK;
   private readonly slots = new Map<EffectName, EffectSlot>();
 
-  constructor(graph: AudioGraph, output: GraphNode) {
+  constructor(graph: AudioGraph) {
     this.input = graph.createBus();
     let signal = this.input;
     for (const [name, createEffect] of EFFECT_FACTORIES) {
@@ -41,7 +40,7 @@ export class EffectChain {
       this.slots.set(name, slot);
       signal = slot.output;
     }
-    signal.connect(output);
+    this.output = signal;
   }
 
   setHeldEffects(isHeld: (name: EffectName) => boolean): void {

@@ -26,10 +26,12 @@ export class EffectSlot {
     private readonly graph: AudioGraph,
     input: GraphNode,
     private readonly createEffect: EffectFactory,
+    /** The part of `input` that the effect processes. */
+    sendInput = input,
   ) {
     this.output = input.connect(graph.createBus());
     this.send = new SmoothedGain(graph, 0);
-    input.connect(this.send.node);
+    sendInput.connect(this.send.node);
   }
 
   hold(clock: BeatClock): void {

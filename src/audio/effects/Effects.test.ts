@@ -78,6 +78,18 @@ describe.each(['echo', 'reverb', 'flanger', 'phaser', 'gate'])('%s', name => {
 });
 
 describe('routing', () => {
+  it('sends only the target decks into the shared reverb', async () => {
+    const { host, effects, channelB, findAlteredDecks } = playTone();
+    channelB.setStemGain('vocal', 0);
+    await host.advance(4800);
+    effects.toggleTargetDeck('A');
+    effects.pressEffect('reverb');
+    expect((await findAlteredDecks())[0]).toBe(false);
+
+    effects.toggleTargetDeck('A');
+    expect((await findAlteredDecks())[0]).toBe(true);
+  });
+
   it('leaves a deck dry when it stops being a target of a held effect', async () => {
     const { host, effects, findAlteredDecks } = playTone();
     effects.pressEffect('gate');

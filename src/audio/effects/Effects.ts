@@ -5,6 +5,7 @@ import type { GraphNode } from '../graph/nodes';
 import type { BeatClock } from './Effect';
 import { EffectChain } from './EffectChain';
 import type { EffectName } from './effectNames';
+import { SharedReverb } from './SharedReverb';
 
 // Also limits how often a moving tempo fader retimes the effects.
 const UPDATE_INTERVAL_MS = 50;
@@ -30,15 +31,16 @@ export class Effects {
     targetDecks: { A: true, B: true },
   }));
   private readonly chains: Record<DeckId, EffectChain>;
+  private readonly reverb: SharedReverb;
   private readonly stopTimer: () => void;
 
   constructor(backend: AudioBackend, output: GraphNode) {
-    this.chains = {
-      A: new EffectChain(backend, output),
-      B: new EffectChain(backend, output),
-    };
+    this.chains = { A: new EffectChain(backend), B: new EffectChain(backend) };
+    this.reverb = new SharedReverb(backend, this.chains);
+    this.reverb.output.connect(output);
     this.stopTimer = backend.startTimer(UPDATE_INTERVAL_MS, () => {
       for (const deckId of DECK_IDS) this.chains[deckId].update();
+      this.reverb.update();
     });
   }
 
@@ -84,6 +86,9 @@ export class Effects {
         isEffectApplied(state, name, deckId),
       );
     }
+    this.reverb.setHeldDecks(deckId =>
+      isEffectApplied(state, 'reverb', deckId),
+    );
     this.store.setState(state);
   }
 }
