@@ -1,98 +1,117 @@
 import type { StereoPcm } from '../graph/nodes';
 
-// The coarse search runs at 6 kHz, which covers the fundamentals of voices and instruments.
-const DECIMATION_FACTOR = 8;
-const REFINEMENT_STRIDE = 4;
+// The coarse search tries every 8th lag, which resolves the fundamentals of voices and instruments.
+const COARSE_LAG_FRAMES = 8;
+// A correlation is estimated from a subset of the frames. The strides are coprime, so no tone defeats both.
+const COARSE_STRIDE_FRAMES = 2 * COARSE_LAG_FRAMES;
+const FINE_STRIDE_FRAMES = 11;
 const ENERGY_FLOOR = 1e-12;
-
-interface LagSearch {
-  /** Wins a tie, as in silence. */
-  centerLag: number;
-  radius: number;
-  stride: number;
-}
 
 /**
  * Returns the index in `candidates` at which they resemble `reference` most, by normalized
- * cross-correlation: first on decimated audio, then at full resolution around the best lag.
+ * cross-correlation: a coarse search of every lag, and then a bisection around the best one.
  */
 export function findBestLag(
   reference: StereoPcm,
   candidates: StereoPcm,
 ): number {
-  const referenceMix = mixDown(reference);
-  const candidateMix = mixDown(candidates);
-  const radius = Math.ceil(
-    (candidateMix.decimated.length - referenceMix.decimated.length) / 2,
+  const maxLag = candidates[0].length - reference[0].length;
+  const referencePoints = sampleMono(
+    reference,
+    0,
+    reference[0].length,
+    FINE_STRIDE_FRAMES,
   );
-  const coarseLag = searchLags(referenceMix.decimated, candidateMix.decimated, {
-    centerLag: radius,
-    radius,
-    stride: 1,
-  });
-  return searchLags(referenceMix.mono, candidateMix.mono, {
-    centerLag: coarseLag * DECIMATION_FACTOR,
-    radius: DECIMATION_FACTOR - 1,
-    stride: REFINEMENT_STRIDE,
-  });
-}
+  const scoreLag = (lag: number) => {
+    if (lag < 0 || lag > maxLag) return -Infinity;
+    const points = sampleMono(
+      candidates,
+      lag,
+      reference[0].length,
+      FINE_STRIDE_FRAMES,
+    );
+    return computeCorrelation(referencePoints, points, 0, 1);
+  };
 
-function mixDown([left, right]: StereoPcm): {
-  mono: Float32Array;
-  decimated: Float32Array;
-} {
-  const blockCount = Math.floor(left.length / DECIMATION_FACTOR);
-  const mono = new Float32Array(blockCount * DECIMATION_FACTOR);
-  const decimated = new Float32Array(blockCount);
-  for (let blockIndex = 0, index = 0; blockIndex < blockCount; blockIndex++) {
-    let sum = 0;
-    for (
-      const endIndex = index + DECIMATION_FACTOR;
-      index < endIndex;
-      index++
-    ) {
-      const sample = left[index] + right[index];
-      mono[index] = sample;
-      sum += sample;
-    }
-    decimated[blockIndex] = sum;
-  }
-  return { mono, decimated };
-}
-
-function searchLags(
-  reference: Float32Array,
-  candidates: Float32Array,
-  { centerLag, radius, stride }: LagSearch,
-): number {
-  const lastLag = Math.min(
-    centerLag + radius,
-    candidates.length - reference.length,
-  );
-  let bestLag = centerLag;
-  let bestScore = computeCorrelation(reference, candidates, centerLag, stride);
-  for (let lag = Math.max(0, centerLag - radius); lag <= lastLag; lag++) {
-    const score = computeCorrelation(reference, candidates, lag, stride);
-    if (score > bestScore) {
-      bestScore = score;
-      bestLag = lag;
+  let bestLag = findCoarseLag(reference, candidates);
+  let bestScore = scoreLag(bestLag);
+  for (let step = COARSE_LAG_FRAMES / 2; step >= 1; step /= 2) {
+    for (const lag of [bestLag - step, bestLag + step]) {
+      const score = scoreLag(lag);
+      if (score > bestScore) {
+        bestScore = score;
+        bestLag = lag;
+      }
     }
   }
   return bestLag;
 }
 
+function findCoarseLag(reference: StereoPcm, candidates: StereoPcm): number {
+  const referencePoints = sampleMono(
+    reference,
+    0,
+    reference[0].length,
+    COARSE_STRIDE_FRAMES,
+  );
+  const points = sampleMono(
+    candidates,
+    0,
+    candidates[0].length,
+    COARSE_LAG_FRAMES,
+  );
+  const stride = COARSE_STRIDE_FRAMES / COARSE_LAG_FRAMES;
+  const lastIndex = Math.floor(
+    (candidates[0].length - reference[0].length) / COARSE_LAG_FRAMES,
+  );
+  // In silence no lag scores above 0, and the middle one is on time.
+  let bestIndex = Math.floor(lastIndex / 2);
+  let bestScore = 0;
+  for (let index = 0; index <= lastIndex; index++) {
+    const score = computeCorrelation(referencePoints, points, index, stride);
+    if (score > bestScore) {
+      bestScore = score;
+      bestIndex = index;
+    }
+  }
+  return bestIndex * COARSE_LAG_FRAMES;
+}
+
+/** Returns the sum of both channels at every `stride`th frame. */
+function sampleMono(
+  [left, right]: StereoPcm,
+  startIndex: number,
+  frameCount: number,
+  stride: number,
+): Float32Array {
+  const pointCount = Math.floor(frameCount / stride);
+  const points = new Float32Array(pointCount);
+  for (
+    let point = 0, index = startIndex;
+    point < pointCount;
+    point++, index += stride
+  ) {
+    points[point] = left[index] + right[index];
+  }
+  return points;
+}
+
 function computeCorrelation(
   reference: Float32Array,
-  candidates: Float32Array,
-  lag: number,
+  points: Float32Array,
+  startIndex: number,
   stride: number,
 ): number {
-  const sampleCount = reference.length;
+  const pointCount = reference.length;
   let product = 0;
   let energy = ENERGY_FLOOR;
-  for (let index = 0; index < sampleCount; index += stride) {
-    const sample = candidates[index + lag];
-    product += sample * reference[index];
+  for (
+    let point = 0, index = startIndex;
+    point < pointCount;
+    point++, index += stride
+  ) {
+    const sample = points[index];
+    product += sample * reference[point];
     energy += sample * sample;
   }
   return product / Math.sqrt(energy);
