@@ -104,18 +104,21 @@ it('changes no store during steady playback', async () => {
 
 it('holds the audio session until the last deck stops', async () => {
   const harness = createHarness();
-  const releasePlayback = vi.fn();
-  vi.spyOn(harness.backend.session, 'acquirePlayback').mockReturnValue(
-    releasePlayback,
+  let holdCount = 0;
+  vi.spyOn(harness.backend.session, 'acquirePlayback').mockImplementation(
+    () => {
+      holdCount++;
+      return () => holdCount--;
+    },
   );
   const decks = [await harness.loadDeck('A'), await harness.loadDeck('B')];
   decks.forEach(deck => deck.play());
 
   decks[0].pause();
-  expect(releasePlayback).not.toHaveBeenCalled();
+  expect(holdCount).toBe(1);
 
   decks[1].pause();
-  expect(releasePlayback).toHaveBeenCalledOnce();
+  expect(holdCount).toBe(0);
 });
 
 it('unloads a track only from the deck that holds it', async () => {

@@ -42,6 +42,36 @@ it('holds a playing deck silent and still under the hand', async () => {
   expect(deck.getPositionMs()).toBe(20_300);
 });
 
+it('does not click when a playing deck is touched', async () => {
+  const harness = createHarness();
+  const deck = await harness.loadDeck('A', {
+    left: () => ({ bass: () => 0.5 }),
+  });
+  deck.play();
+  await harness.render(0.2);
+
+  deck.beginScratch();
+
+  expect(measureMaxStep((await harness.render(0.1))[0])).toBeLessThan(
+    0.5 / 100,
+  );
+});
+
+it('plays on forward while the audio for a backward scratch is not decoded', async () => {
+  const { harness, deck } = await loadDeck();
+  deck.play();
+  await harness.render(0.1);
+  harness.library.suspendDecoding();
+  deck.seek(90_000);
+
+  deck.beginScratch();
+  const [, right] = await harness.renderGesture(20, () =>
+    deck.moveScratch(-40),
+  );
+
+  expect(Math.abs(measurePitchCents(right, 400))).toBeLessThan(1);
+});
+
 it.each([
   ['backward', -40, [40, 39, 38, 37, 36, 35, 34, 33, 32, 31]],
   ['forward', 40, [41, 42, 43, 44, 45, 46, 47, 48, 49, 50]],

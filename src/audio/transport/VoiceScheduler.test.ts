@@ -113,6 +113,25 @@ describe('a late command', () => {
     await expectLockedPlaybackFrom(harness, 60.4 * 48_000 - LEAD_FRAMES);
   });
 
+  it('recovers in phase when building any voice takes longer than the lead', async () => {
+    const { harness, deck } = await playDeck();
+    const { createConstantSource, getCurrentFrame } = harness.backend;
+    vi.spyOn(harness.backend, 'createConstantSource').mockImplementation(
+      offset => {
+        harness.renderStalled(0.08);
+        return createConstantSource(offset);
+      },
+    );
+
+    deck.triggerMark('mark-0');
+    await harness.render(0.3);
+
+    await expectLockedPlaybackFrom(
+      harness,
+      59 * 48_000 + getCurrentFrame() - LEAD_FRAMES,
+    );
+  });
+
   it('recovers the position that a tempo change would have reached', async () => {
     const { harness, deck } = await playDeck({ left: createPulses });
     vi.spyOn(harness.backend, 'getCurrentFrame').mockImplementationOnce(() => {

@@ -15,6 +15,9 @@ import type { Timeline } from './Timeline';
 export const FADE_FRAMES = QUANTUM_FRAMES;
 // Stretched stems are out of phase with the unstretched ones that follow them, and need a longer crossfade.
 const STRETCH_EXIT_FADE_FRAMES = 6 * QUANTUM_FRAMES;
+// Each late start gives the next attempt more time, so that a slow phone recovers too.
+const RETRY_STEP_FRAMES = 12 * QUANTUM_FRAMES;
+const MAX_RETRY_DELAY_FRAMES = 8 * RETRY_STEP_FRAMES;
 
 /** Keeps the audio graph playing what a timeline describes, with a new voice for every discontinuity. */
 export class VoiceScheduler {
@@ -23,6 +26,9 @@ export class VoiceScheduler {
   private voices: (QueueVoice | ScratchVoice)[] = [];
   /** The first context frame at which the voices differ from the timeline. */
   private staleFrame = Infinity;
+  private retryDelayFrames = 0;
+  /** Where the last retry joins the timeline. An earlier rate change makes its position wrong. */
+  private retryFrame = 0;
 
   constructor(
     private readonly graph: AudioGraph,
@@ -41,9 +47,15 @@ export class VoiceScheduler {
   }
 
   setRate(change: RateChange): void {
-    for (const voice of this.getVoicesAfter(change.frame))
-      voice.setRate(change);
-    if (this.isLate(change.frame)) this.invalidateFrom(change.frame);
+    // A queue source reads out of bounds at a negative rate, so a scratch's rates must not reach one.
+    const isScratchRate =
+      this.timeline.getSpan(change.frame).motion === 'scratching';
+    for (const voice of this.getVoicesAfter(change.frame)) {
+      const isScratchVoice = voice instanceof ScratchVoice;
+      if (isScratchVoice === isScratchRate) voice.setRate(change);
+    }
+    if (this.isLate(change.frame) || change.frame < this.retryFrame)
+      this.invalidateFrom(change.frame);
   }
 
   /**
@@ -55,10 +67,20 @@ export class VoiceScheduler {
     if (this.hasExhaustedVoice(commandFrame)) this.invalidateFrom(commandFrame);
 
     while (this.staleFrame < Infinity) {
-      const frame = this.isLate(this.staleFrame)
-        ? commandFrame
+      const isRetry = this.isLate(this.staleFrame);
+      const frame = isRetry
+        ? commandFrame + this.retryDelayFrames
         : this.staleFrame;
-      if (!this.replaceVoices(frame) || this.isLate(frame)) return;
+      if (!this.replaceVoices(frame)) return;
+      if (isRetry) this.retryFrame = frame;
+      if (this.isLate(frame)) {
+        this.retryDelayFrames = Math.min(
+          this.retryDelayFrames + RETRY_STEP_FRAMES,
+          MAX_RETRY_DELAY_FRAMES,
+        );
+        return;
+      }
+      this.retryDelayFrames = 0;
       this.staleFrame =
         this.timeline.getSpansAfter(frame)[0]?.startFrame ?? Infinity;
     }
