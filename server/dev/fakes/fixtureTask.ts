@@ -17,19 +17,38 @@ import type {
 import { writeFixturePackage } from './fixturePackage.js';
 
 const DEFAULT_MARKS = [
-  { name: 'Drop', barIndex: 8 },
-  { name: 'Intro', barIndex: 0 },
-  { name: 'Breakdown', barIndex: 16 },
+  { name: 'Drop', phraseIndex: 1 },
+  { name: 'Intro', phraseIndex: 0 },
+  { name: 'Breakdown', phraseIndex: 2 },
 ];
+/** Short, because every sign-in downloads the catalog. A curated track outlasts its audition. */
+const CATALOG_DURATIONS_MS = {
+  firstPair: 20_000,
+  factory: 6000,
+  curated: 40_000,
+};
 
 let coverArt: Promise<Buffer> | undefined;
 
-function createMarks(bpm: number, durationMs: number): ProposedMark[] {
-  const barDurationMs = (4 * 60_000) / bpm;
-  return DEFAULT_MARKS.map(({ name, barIndex }) => ({
+function createMarks(
+  bpm: number,
+  durationMs: number,
+  phraseBarCount = 8,
+): ProposedMark[] {
+  const phraseDurationMs = (phraseBarCount * 4 * 60_000) / bpm;
+  return DEFAULT_MARKS.map(({ name, phraseIndex }) => ({
     name,
-    positionMs: barIndex * barDurationMs,
+    positionMs: phraseIndex * phraseDurationMs,
   })).filter(mark => mark.positionMs < durationMs);
+}
+
+function describeCatalogTrack(catalogId: string): Partial<TaskResult> {
+  const index = CATALOG_PRESETS.findIndex(({ id }) => id === catalogId);
+  const { title, artist, genre, bpm, key, isVocal, source } =
+    CATALOG_PRESETS[index];
+  const durationMs = CATALOG_DURATIONS_MS[index < 2 ? 'firstPair' : source];
+  const marks = createMarks(bpm, durationMs, 1);
+  return { title, artist, genre, bpm, key, isVocal, durationMs, marks };
 }
 
 /** Fills in the omitted fields, and rounds the duration up to whole segments. */
@@ -87,7 +106,7 @@ async function describeTask(
     };
   }
   return {
-    fields: { ...CATALOG_PRESETS.find(preset => preset.id === task.catalogId) },
+    fields: describeCatalogTrack(task.catalogId),
     art: null,
   };
 }

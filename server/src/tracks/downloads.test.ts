@@ -7,7 +7,7 @@ import {
   waitForReadyTracks,
 } from '../../test/support/testServer.js';
 
-// At 120 BPM the fixture's first mark is at 16 s, so the audition is segments 8 to 22.
+// At 120 BPM the fixture's first mark is at 2 s, so the audition is segments 1 to 15.
 const PRESET = CURATED_PRESETS.find(preset => preset.bpm === 120);
 const STEMS_PATH = `/tracks/${PRESET.id}/stems`;
 
@@ -57,11 +57,11 @@ it('serves only the 30 s after the first mark of a locked track', async () => {
   const client = await createCatalogClient();
 
   expect(await client.get(STEMS_PATH)).toMatchObject({
-    firstSegmentIndex: 8,
+    firstSegmentIndex: 1,
     segmentCount: 15,
-    lockedAuditionStartMs: 16_000,
+    lockedAuditionStartMs: 2000,
   });
-  expect(await getSegmentStatuses(client, [7, 8, 22, 23])).toEqual([
+  expect(await getSegmentStatuses(client, [0, 1, 15, 16])).toEqual([
     403, 200, 200, 403,
   ]);
 });
@@ -70,10 +70,10 @@ it('does not move the audition of a locked track when its marks are edited', asy
   const client = await createCatalogClient();
 
   await client.saveEdits(PRESET.id, {
-    marks: [{ id: 'mark', name: 'Later', positionMs: 60_000, order: 0 }],
+    marks: [{ id: 'mark', name: 'Later', positionMs: 36_000, order: 0 }],
   });
 
-  expect(await getSegmentStatuses(client, [8, 30])).toEqual([200, 403]);
+  expect(await getSegmentStatuses(client, [1, 18])).toEqual([200, 403]);
 });
 
 it('refuses a file name with a path separator', async () => {
