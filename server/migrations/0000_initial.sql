@@ -36,7 +36,6 @@ CREATE UNIQUE INDEX `jobs_id_unique` ON `jobs` (`id`);--> statement-breakpoint
 CREATE UNIQUE INDEX `jobs_idempotency` ON `jobs` (`user_id`,`idempotency_key`);--> statement-breakpoint
 CREATE INDEX `jobs_last_run` ON `jobs` (`user_id`,`type`,`last_run_at`);--> statement-breakpoint
 CREATE INDEX `jobs_queue` ON `jobs` (`status`,`type`);--> statement-breakpoint
-CREATE INDEX `jobs_user` ON `jobs` (`user_id`);--> statement-breakpoint
 CREATE INDEX `jobs_track` ON `jobs` (`track_id`);--> statement-breakpoint
 CREATE TABLE `password_resets` (
 	`user_id` text PRIMARY KEY NOT NULL,

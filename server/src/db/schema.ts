@@ -147,7 +147,6 @@ export const jobs = sqliteTable(
     uniqueIndex('jobs_idempotency').on(table.userId, table.idempotencyKey),
     index('jobs_last_run').on(table.userId, table.type, table.lastRunAt),
     index('jobs_queue').on(table.status, table.type),
-    index('jobs_user').on(table.userId),
     index('jobs_track').on(table.trackId),
   ],
 );

@@ -6,7 +6,9 @@ import {
   inArray,
   isNull,
   max,
+  ne,
   notExists,
+  or,
   type SQL,
   sql,
 } from 'drizzle-orm';
@@ -16,9 +18,11 @@ import { type JobRow, jobs } from '../db/schema.js';
 import { ApiError } from '../http/ApiError.js';
 import type { Job, JobType } from './schemas.js';
 
-const MAX_LISTED_JOB_COUNT = 100;
+/** More than a user's limit of unfinished jobs, so the list also shows those that just ended. */
+const MAX_LISTED_JOB_COUNT = 30;
 
 const otherJobs = alias(jobs, 'other_jobs');
+const isUnfinished = inArray(jobs.status, ['queued', 'running']);
 
 /** Clients poll these queries, so they read only the columns that a response needs. */
 const PRESENTED_COLUMNS = {
@@ -74,8 +78,13 @@ export function listJobs(database: Database, userId: string): Job[] {
   return database
     .select(PRESENTED_COLUMNS)
     .from(jobs)
-    .where(and(eq(jobs.userId, userId), notExists(retries)))
-    .orderBy(desc(jobs.sequenceNumber))
+    .where(
+      and(
+        eq(jobs.userId, userId),
+        or(ne(jobs.status, 'failed'), notExists(retries)),
+      ),
+    )
+    .orderBy(desc(isUnfinished), desc(jobs.lastRunAt))
     .limit(MAX_LISTED_JOB_COUNT)
     .all()
     .map(presentJob);
@@ -85,11 +94,7 @@ export function listUnfinishedJobs(
   database: Database,
   condition: SQL,
 ): JobRow[] {
-  return database
-    .select()
-    .from(jobs)
-    .where(and(inArray(jobs.status, ['queued', 'running']), condition))
-    .all();
+  return database.select().from(jobs).where(and(isUnfinished, condition)).all();
 }
 
 export function listRunningJobs(database: Database): JobRow[] {

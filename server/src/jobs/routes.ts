@@ -10,7 +10,7 @@ export const jobRoutes = {
     method: 'get',
     path: '/jobs',
     summary:
-      "List the caller's 100 newest jobs, without those that a retry superseded",
+      "List up to 30 of the caller's jobs: the unfinished ones, then the most recently ended",
     status: 200,
     response: jobListSchema,
   },
