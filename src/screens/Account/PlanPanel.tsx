@@ -1,12 +1,11 @@
 import styled from 'styled-components/native';
-import type { User } from '../../api/generated/types.gen';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
-import { ProgressBar } from '../../components/ProgressBar';
+import { SeparationUsage } from '../../components/SeparationUsage';
 import { Text } from '../../components/Text';
 import { formatDate } from '../../formatting/values';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
-import { Column, Fill, Panel, Row } from '../../theme/layout';
+import { Fill, Panel, Row } from '../../theme/layout';
 
 const Avatar = styled.View`
   width: 52px;
@@ -17,46 +16,8 @@ const Avatar = styled.View`
   background-color: ${({ theme }) => theme.colors.accent};
 `;
 
-function getNextPeriodStart(periodStart: string): Date {
-  const date = new Date(periodStart);
-  date.setUTCMonth(date.getUTCMonth() + 1);
-  return date;
-}
-
-function SeparationUsage({ user }: { user: User }) {
-  const { premium, freeSeparationsUsed, freeSeparationLimit } = user;
-  const usedFraction = freeSeparationsUsed / freeSeparationLimit;
-  return (
-    <Column>
-      <Row>
-        <Fill>
-          <Text>Separations this month</Text>
-        </Fill>
-        <Text variant="number">
-          {premium
-            ? 'Unlimited'
-            : `${freeSeparationsUsed}/${freeSeparationLimit}`}
-        </Text>
-      </Row>
-      {!premium && (
-        <>
-          <ProgressBar
-            label="Free separations used"
-            progress={usedFraction}
-            color={usedFraction < 1 ? 'accent' : 'warning'}
-          />
-          <Text variant="caption" color="textSecondary">
-            Resets on {formatDate(getNextPeriodStart(user.periodStart))}
-          </Text>
-        </>
-      )}
-    </Column>
-  );
-}
-
 export function PlanPanel({ onUpgrade }: { onUpgrade(): void }) {
-  const user = useCurrentUser();
-  const { email, premium, premiumUntil } = user;
+  const { email, premium, premiumUntil } = useCurrentUser();
   return (
     <Panel $padding={16} $gap={16}>
       <Row $gap={12}>
@@ -74,7 +35,7 @@ export function PlanPanel({ onUpgrade }: { onUpgrade(): void }) {
           </Text>
         </Fill>
       </Row>
-      <SeparationUsage user={user} />
+      <SeparationUsage />
       {!premium && (
         <Button
           variant="accent"

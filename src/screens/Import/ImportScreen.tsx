@@ -4,6 +4,7 @@ import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { JobCard } from '../../components/jobs/JobCard';
 import { Screen } from '../../components/Screen';
+import { SeparationUsage } from '../../components/SeparationUsage';
 import { Text } from '../../components/Text';
 import { ConnectionBanner } from '../../components/tracks/ConnectionBanner';
 import { ERROR_MESSAGES } from '../../formatting/errorMessages';
@@ -12,9 +13,8 @@ import { useJobsQuery } from '../../hooks/library/useLibraryQueries';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isJobActive, type Job } from '../../models/Job';
 import type { ScreenProps } from '../../navigation/routes';
-import { Column } from '../../theme/layout';
+import { Column, Panel } from '../../theme/layout';
 import { ImportIntroduction } from './ImportIntroduction';
-import { SeparationUsage } from './SeparationUsage';
 import { useFileImport } from './useFileImport';
 
 /** Returns the imports that were unfinished when the screen opened, and those started since. */
@@ -54,7 +54,9 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
       ) : (
         <Banner tone="offline" message={ERROR_MESSAGES.server_unreachable} />
       )}
-      <SeparationUsage />
+      <Panel $padding={12}>
+        <SeparationUsage />
+      </Panel>
       {jobs.length === 0 ? (
         <ImportIntroduction />
       ) : (
