@@ -1,4 +1,5 @@
 import { CATALOG_PRESETS } from '../../src/catalog/presets.js';
+import { Biquad } from '../../src/worker/dsp/Biquad.js';
 import { SAMPLE_RATE } from '../../src/worker/pcm.js';
 
 export function getPresetSpec(catalogId, overrides = {}) {
@@ -16,6 +17,14 @@ export function computeRms(samples) {
   return Math.sqrt(
     samples.reduce((sum, sample) => sum + sample * sample, 0) / samples.length,
   );
+}
+
+/** Returns the level above 250 Hz, which a phone speaker can play, relative to the whole signal. */
+export function measurePhoneBandDb(samples) {
+  const band = samples.slice();
+  new Biquad('highpass', 250).processBlock(band);
+  new Biquad('highpass', 250).processBlock(band);
+  return 20 * Math.log10(computeRms(band) / computeRms(samples));
 }
 
 export function sliceSeconds(samples, startSec, endSec) {

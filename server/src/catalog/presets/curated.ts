@@ -9,7 +9,7 @@ export const CURATED_DEFINITIONS: readonly PresetDefinition[] = [
     id: 'disco-house',
     title: 'Sequin Weather',
     artist: 'The Velvet Hours',
-    art: { seed: 13, design: 'ribbon', palette: 'candy' },
+    art: { seed: 13, design: 'bloom', palette: 'candy' },
     spec: {
       seed: 290,
       bpm: 120,
@@ -72,7 +72,7 @@ export const CURATED_DEFINITIONS: readonly PresetDefinition[] = [
     id: 'lo-fi',
     title: 'Last Tram Home',
     artist: 'Paper Lanterns Club',
-    art: { seed: 15, design: 'skyline', palette: 'dusk' },
+    art: { seed: 15, design: 'ribbon', palette: 'dusk' },
     spec: {
       seed: 15,
       bpm: 82,
@@ -101,7 +101,7 @@ export const CURATED_DEFINITIONS: readonly PresetDefinition[] = [
     id: 'neurofunk',
     title: 'Pressure Hull',
     artist: 'Ferrous Nine',
-    art: { seed: 16, design: 'halftone', palette: 'ocean' },
+    art: { seed: 16, design: 'waves', palette: 'ocean' },
     spec: {
       seed: 16,
       bpm: 172,

@@ -7,7 +7,7 @@ export const DRUM_AND_BASS_PAIR: PresetPair = {
     id: 'drum-and-bass-vocal',
     title: 'Escape Velocity',
     artist: 'Wren Halcyon',
-    art: { seed: 11, design: 'eclipse', palette: 'midnight' },
+    art: { seed: 11, design: 'halftone', palette: 'midnight' },
     spec: {
       seed: 85,
       bpm: 174,
@@ -41,7 +41,7 @@ export const DRUM_AND_BASS_PAIR: PresetPair = {
     id: 'drum-and-bass-instrumental',
     title: 'Storm Drain',
     artist: 'Low Meridian',
-    art: { seed: 12, design: 'waves', palette: 'forest' },
+    art: { seed: 12, design: 'portal', palette: 'forest' },
     spec: {
       seed: 12,
       bpm: 174,

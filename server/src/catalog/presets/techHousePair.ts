@@ -7,7 +7,7 @@ export const TECH_HOUSE_PAIR: PresetPair = {
     id: 'tech-house-vocal',
     title: 'Work the Room',
     artist: 'Dex Varga',
-    art: { seed: 3, design: 'halftone', palette: 'acid' },
+    art: { seed: 3, design: 'slices', palette: 'acid' },
     spec: {
       seed: 31,
       bpm: 126,

@@ -7,7 +7,7 @@ export const TRAP_PAIR: PresetPair = {
     id: 'trap-vocal',
     title: 'Tinted Glass',
     artist: 'Kilo Vesper',
-    art: { seed: 9, design: 'slices', palette: 'neon' },
+    art: { seed: 9, design: 'eclipse', palette: 'neon' },
     spec: {
       seed: 9,
       bpm: 140,
@@ -36,7 +36,7 @@ export const TRAP_PAIR: PresetPair = {
     id: 'trap-instrumental',
     title: 'Cold Marble',
     artist: 'Northbound Ghost',
-    art: { seed: 10, design: 'bloom', palette: 'glacier' },
+    art: { seed: 10, design: 'tiles', palette: 'glacier' },
     spec: {
       seed: 10,
       bpm: 140,

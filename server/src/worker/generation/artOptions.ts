@@ -5,8 +5,8 @@ import type { Mood, Style, Theme } from './style/style.js';
 const THEME_DESIGNS: Record<Theme, CoverArtOptions['design'][]> = {
   love: ['bloom', 'ribbon', 'leaves'],
   heartbreak: ['slices', 'portal', 'eclipse'],
-  night: ['skyline', 'halftone', 'slices'],
-  dance: ['tiles', 'ribbon', 'halftone', 'textile'],
+  night: ['skyline', 'eclipse', 'slices'],
+  dance: ['tiles', 'ribbon', 'slices', 'textile'],
   summer: ['horizon', 'leaves', 'bloom'],
   ambition: ['cubes', 'portal', 'skyline'],
   freedom: ['dunes', 'horizon', 'ribbon'],

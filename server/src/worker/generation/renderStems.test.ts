@@ -1,12 +1,11 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import {
-  computeRms,
+  measurePhoneBandDb,
   measurePitchErrorCents,
   sliceSeconds,
 } from '../../../test/support/generation.js';
 import { mapStems } from '../../models/stems.js';
 import { MixtureAnalyzer } from '../analysis/MixtureAnalyzer.js';
-import { Biquad } from '../dsp/Biquad.js';
 import { concatenateStereoPcm, SAMPLE_RATE } from '../pcm.js';
 import { composeScore } from './composition/composeScore.js';
 import { measureLoudness } from './mixing/loudness.js';
@@ -84,14 +83,8 @@ describe.each(REQUESTS)('$prompt', request => {
     expect(Math.abs(loudnessLufs + 11.5)).toBeLessThan(2.5);
   });
 
-  it('has bass harmonics above 250 Hz, where a phone speaker plays', () => {
-    const harmonics = track.stems.bass[0].slice();
-    for (let pass = 0; pass < 2; pass++)
-      new Biquad('highpass', 250).processBlock(harmonics);
-
-    expect(
-      computeRms(harmonics) / computeRms(track.stems.bass[0]),
-    ).toBeGreaterThan(0.1);
+  it('has bass harmonics within 20 dB in the range of a phone speaker', () => {
+    expect(measurePhoneBandDb(track.stems.bass[0])).toBeGreaterThan(-20);
   });
 
   if (request.isVocal) {

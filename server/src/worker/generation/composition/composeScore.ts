@@ -18,6 +18,7 @@ import { composeHookLines } from './hookLines.js';
 import { composeLeadNotes } from './leadPart.js';
 import {
   getEndStep,
+  truncateAtStep,
   type Note,
   type Part,
   type Score,
@@ -43,7 +44,7 @@ const NOTE_COMPOSERS: Record<PitchedRole, NoteComposer> = {
 
 /** Composes every note and lyric of a track. */
 export function composeScore(spec: TrackSpec): Score {
-  const sections = planSections(spec.barCount);
+  const sections = planSections(spec.barCount, spec.bpm);
   const bars = listBars(sections);
   const context = {
     spec,
@@ -113,11 +114,10 @@ function truncateBeforeDrop(note: Note, sections: Section[]): Note[] {
       type === 'drop' && startBar * STEPS_PER_BAR > note.startStep,
   );
   if (!nextDrop) return [note];
-  const maxStepCount =
-    nextDrop.startBar * STEPS_PER_BAR - STEPS_PER_BEAT - note.startStep;
-  return maxStepCount > 0
-    ? [{ ...note, stepCount: Math.min(note.stepCount, maxStepCount) }]
-    : [];
+  return truncateAtStep(
+    note,
+    nextDrop.startBar * STEPS_PER_BAR - STEPS_PER_BEAT,
+  );
 }
 
 /** Delays every second sixteenth note. Triplets and rolls between the steps stay straight. */

@@ -7,7 +7,7 @@ import { STEPS_PER_BAR } from '../timing.js';
 import type { TrackSpec } from '../trackSpec.js';
 import { isRoleActive } from './arrangement.js';
 import type { CompositionContext } from './context.js';
-import { BARS_PER_PHRASE, type Bar } from './form.js';
+import type { Bar } from './form.js';
 import { findNearestPitch, TRIAD_INTERVALS, type Harmony } from './Harmony.js';
 import type { Note, Part } from './score.js';
 import { getBarHits, type Hit } from './stepPattern.js';
@@ -68,8 +68,7 @@ function selectPatterns(
     : patterns;
 }
 
-function hasFill({ section, indexInSection, isBeforeDrop }: Bar): boolean {
-  const isPhraseEnd = (indexInSection + 1) % BARS_PER_PHRASE === 0;
+function hasFill({ section, isPhraseEnd, isBeforeDrop }: Bar): boolean {
   return isBeforeDrop || (isPhraseEnd && section.type !== 'breakdown');
 }
 

@@ -4,17 +4,20 @@ import { createMarks } from './marks.js';
 
 /** From 60 s at 70 BPM to 180 s at 180 BPM. */
 const BAR_COUNTS = Array.from({ length: 118 }, (_, index) => 18 + index);
+const FORMS = [90, 128].flatMap(bpm =>
+  BAR_COUNTS.map(barCount => planSections(barCount, bpm)),
+);
 
 it('fills every possible length exactly', () => {
-  const totals = BAR_COUNTS.map(barCount =>
-    planSections(barCount).reduce((sum, section) => sum + section.barCount, 0),
+  const totals = FORMS.map(sections =>
+    sections.reduce((sum, section) => sum + section.barCount, 0),
   );
 
-  expect(totals).toEqual(BAR_COUNTS);
+  expect(totals).toEqual([...BAR_COUNTS, ...BAR_COUNTS]);
 });
 
 it('has an intro, build, drop, breakdown and outro at every length', () => {
-  for (const sections of BAR_COUNTS.map(planSections)) {
+  for (const sections of FORMS) {
     expect(sections.map(({ type }) => type).join()).toMatch(
       /^intro,.*build,drop,.*breakdown,.*outro$/,
     );
@@ -22,9 +25,7 @@ it('has an intro, build, drop, breakdown and outro at every length', () => {
 });
 
 it('starts every drop, breakdown and outro on a multiple of four bars', () => {
-  const sections = BAR_COUNTS.flatMap(planSections).filter(
-    ({ type }) => type !== 'build',
-  );
+  const sections = FORMS.flat().filter(({ type }) => type !== 'build');
 
   expect(sections.filter(({ startBar }) => startBar % 4 !== 0)).toEqual([]);
 });
@@ -32,7 +33,7 @@ it('starts every drop, breakdown and outro on a multiple of four bars', () => {
 it('marks the drop first and then the other sections in order', () => {
   // A bar lasts 2 s at 120 BPM.
   expect(
-    createMarks(planSections(64), 120).map(({ name, positionMs }) => [
+    createMarks(planSections(64, 120), 120).map(({ name, positionMs }) => [
       name,
       positionMs / 2000,
     ]),
@@ -49,10 +50,6 @@ it('marks the drop first and then the other sections in order', () => {
 
 it('has at most eight marks', () => {
   expect(
-    Math.max(
-      ...BAR_COUNTS.map(
-        barCount => createMarks(planSections(barCount), 120).length,
-      ),
-    ),
+    Math.max(...FORMS.map(sections => createMarks(sections, 120).length)),
   ).toBe(8);
 });

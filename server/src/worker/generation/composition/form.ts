@@ -15,6 +15,7 @@ export interface Bar {
   section: Section;
   indexInSection: number;
   startStep: number;
+  isPhraseEnd: boolean;
   isBeforeDrop: boolean;
 }
 
@@ -32,7 +33,10 @@ const SECTION_ORDER: readonly SectionType[] = [
   'outro',
 ];
 
-/** Bar counts in `SECTION_ORDER`. The outro takes the bars that remain. */
+/**
+ * Bar counts in `SECTION_ORDER`; the outro takes the bars that remain. The last form that fits
+ * applies. Those with a `maxBpm` trade the second build for a second verse, as slow songs do.
+ */
 // prettier-ignore
 const FORMS = [
   { minBarCount: 18,  barCounts: [2,  0, 2, 8,  0,  4, 0, 0] },
@@ -40,9 +44,11 @@ const FORMS = [
   { minBarCount: 26,  barCounts: [4,  0, 4, 8,  0,  4, 0, 4] },
   { minBarCount: 31,  barCounts: [4,  0, 4, 8,  0,  4, 0, 8] },
   { minBarCount: 36,  barCounts: [4,  0, 4, 8,  0,  4, 4, 8] },
-  { minBarCount: 40,  barCounts: [4,  0, 4, 8,  8,  4, 0, 8] },
+  { minBarCount: 40,  barCounts: [4,  0, 4, 8,  0,  8, 4, 8] },
+  { minBarCount: 40,  barCounts: [4,  0, 4, 8,  8,  4, 0, 8], maxBpm: 110 },
   { minBarCount: 43,  barCounts: [4,  0, 4, 8,  8,  4, 4, 8] },
-  { minBarCount: 48,  barCounts: [4,  8, 4, 8,  8,  4, 0, 8] },
+  { minBarCount: 48,  barCounts: [8,  4, 4, 8,  0,  4, 4, 8] },
+  { minBarCount: 48,  barCounts: [4,  8, 4, 8,  8,  4, 0, 8], maxBpm: 110 },
   { minBarCount: 52,  barCounts: [8,  4, 4, 16, 0,  4, 4, 8] },
   { minBarCount: 60,  barCounts: [8,  4, 4, 16, 0,  4, 4, 16] },
   { minBarCount: 70,  barCounts: [8,  4, 4, 16, 8,  4, 4, 16] },
@@ -56,8 +62,11 @@ const FORMS = [
 ];
 
 /** Divides `barCount` bars into sections, with every drop on a phrase boundary. */
-export function planSections(barCount: number): Section[] {
-  const form = FORMS.findLast(({ minBarCount }) => minBarCount <= barCount);
+export function planSections(barCount: number, bpm: number): Section[] {
+  const form = FORMS.findLast(
+    ({ minBarCount, maxBpm = Infinity }) =>
+      minBarCount <= barCount && bpm <= maxBpm,
+  );
   if (!form) {
     throw new RangeError(
       `barCount must be at least ${FORMS[0].minBarCount}, got ${barCount}`,
@@ -83,6 +92,7 @@ export function listBars(sections: Section[]): Bar[] {
       section,
       indexInSection,
       startStep: (section.startBar + indexInSection) * STEPS_PER_BAR,
+      isPhraseEnd: (indexInSection + 1) % BARS_PER_PHRASE === 0,
       isBeforeDrop:
         indexInSection === section.barCount - 1 &&
         sections.at(sectionIndex + 1)?.type === 'drop',

@@ -45,3 +45,12 @@ export interface Score {
 export function getEndStep({ startStep, stepCount }: StepRange): number {
   return startStep + stepCount;
 }
+
+/** Returns the part of `range` before `endStep`, if there is any. */
+export function truncateAtStep<Range extends StepRange>(
+  range: Range,
+  endStep: number,
+): Range[] {
+  const stepCount = Math.min(range.stepCount, endStep - range.startStep);
+  return stepCount > 0 ? [{ ...range, stepCount }] : [];
+}

@@ -151,7 +151,7 @@ export const DRUM_AND_BASS = {
     kick: -2,
     snare: 3.5,
     clap: -3,
-    bass: 1.5,
+    bass: 2,
     closedHat: 1.5,
     shaker: 1,
     chords: -1,

@@ -153,7 +153,11 @@ export const HIP_HOP = {
     snare: 3,
     clap: -2,
     closedHat: 1,
-    pad: -1,
+    chords: -1,
+    lead: -2,
+    pad: -2,
+    arpeggio: -1,
+    tapeHiss: 3,
     riser: -5,
   },
 } satisfies Genre;

@@ -137,8 +137,8 @@ export const TRAP = {
     clap: 2,
     closedHat: 3.5,
 
-    chords: -1,
-    lead: -1,
+    chords: -2,
+    lead: -1.5,
     snareRoll: -2,
   },
 } satisfies Genre;

@@ -7,7 +7,12 @@ import {
 } from 'spessasynth_core';
 import { Biquad } from '../../dsp/Biquad.js';
 import { createStereoPcm, SAMPLE_RATE, type StereoPcm } from '../../pcm.js';
-import { addSamples, applyFadeOut } from '../mixing/signal.js';
+import {
+  addSamples,
+  applyFadeOut,
+  applySaturation,
+  measurePeak,
+} from '../mixing/signal.js';
 import { convertSecToFrames } from '../timing.js';
 import type {
   NoteParameters,
@@ -45,7 +50,13 @@ export class SoundFontPlayer {
   }
 
   renderNote(
-    { program, releaseSec, trebleDb, transposeSemitones = 0 }: SoundFontSound,
+    {
+      program,
+      releaseSec,
+      trebleDb,
+      drive,
+      transposeSemitones = 0,
+    }: SoundFontSound,
     { pitch, durationSec, isSoft }: NoteParameters,
   ): StereoPcm {
     this.processor.programChange(MELODIC_CHANNEL, program);
@@ -55,7 +66,9 @@ export class SoundFontPlayer {
       MIDI_VELOCITIES[isSoft ? 'soft' : 'loud'],
     );
     const pcm = this.renderVoices(durationSec + releaseSec);
+    const saturationGain = drive && drive / measurePeak(pcm);
     for (const samples of pcm) {
+      if (saturationGain) applySaturation(samples, saturationGain);
       new Biquad(
         'highshelf',
         TREBLE_SHELF_HZ,

@@ -2,6 +2,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import {
   getPresetSpec,
   measureAmplitude,
+  measurePhoneBandDb,
   measurePitchErrorCents,
   sliceSeconds,
 } from '../../../../test/support/generation.js';
@@ -44,6 +45,12 @@ describe.each(Object.entries(INSTRUMENTS))('%s', (_, { sound, roles }) => {
       measurePitchErrorCents(sliceSeconds(samples, 0.1, 0.5), pitch),
     ).toBeLessThan(15);
   });
+
+  if (roles.includes('bass')) {
+    it('has harmonics within 20 dB in the range of a phone speaker', () => {
+      expect(measurePhoneBandDb(samples)).toBeGreaterThan(-20);
+    });
+  }
 
   it('starts and ends without a click', () => {
     const edgeLevel = Math.max(Math.abs(samples[0]), Math.abs(samples.at(-1)));

@@ -21,6 +21,8 @@ function selectProgram(
   return { type: 'soundFont', program, releaseSec, trebleDb };
 }
 
+const FINGER_BASS = { ...selectProgram(33, 0.05, 0), drive: 3 };
+const UPRIGHT_BASS = { ...selectProgram(32, 0.06, 0), drive: 5 };
 /** Its lowest drawbar is an octave below the written pitch. */
 const ORGAN = { ...selectProgram(17, 0.08, 4), transposeSemitones: 12 };
 
@@ -34,8 +36,8 @@ const DEFINITIONS = {
   reeseBass:      { sound: BASS_PATCHES.reese,          families: ['reeseBass', 'synth'],     roles: ['bass'] },
   wobbleBass:     { sound: BASS_PATCHES.wobble,         families: ['wobbleBass', 'synth'],    roles: ['bass'] },
   logDrum:        { sound: BASS_PATCHES.logDrum,        families: ['logDrum'],                roles: ['bass'] },
-  fingerBass:     { sound: selectProgram(33, 0.05, 6),  families: ['bassGuitar'],             roles: ['bass'] },
-  uprightBass:    { sound: selectProgram(32, 0.06, 6),  families: ['bassGuitar'],             roles: ['bass'] },
+  fingerBass:     { sound: FINGER_BASS,                 families: ['bassGuitar'],             roles: ['bass'] },
+  uprightBass:    { sound: UPRIGHT_BASS,                families: ['bassGuitar'],             roles: ['bass'] },
 
   grandPiano:     { sound: selectProgram(0, 0.35, 6),   families: ['piano'],                  roles: ['chords', 'lead', 'arpeggio'] },
   housePiano:     { sound: selectProgram(1, 0.15, 5),   families: ['piano'],                  roles: ['chords', 'lead'] },

@@ -13,7 +13,7 @@ const ONSET_THRESHOLD = 0.05;
 const PRE_ONSET_FRAME_COUNT = 16;
 const FADE_FRACTION = 0.45;
 /** Rounds off a drum's first peak, which makes it denser at the same peak level. */
-const DRIVE = 1.5;
+const DRIVE = 1.9;
 
 /** Plays a drum recording from its onset, transposed by `semitones` and faded out by `lengthSec`. */
 export function renderOneShot(

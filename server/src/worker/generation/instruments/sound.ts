@@ -49,6 +49,8 @@ export interface SoundFontSound {
   transposeSemitones?: number;
   /** A high shelf for programs that sound dull beside synthesizers. */
   trebleDb: number;
+  /** Saturation at the peak of a note, which gives a bass harmonics and sustain. */
+  drive?: number;
 }
 
 export interface SoundFontDrumSound {

@@ -126,7 +126,7 @@ export const BASS_PATCHES = {
     },
     filterLfo: { octaves: 1.7, periodSteps: 3 },
     drive: 2.2,
-    subGain: 1.5,
+    subGain: 2,
   },
   logDrum: {
     type: 'synth',

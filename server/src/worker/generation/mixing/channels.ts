@@ -20,7 +20,7 @@ export interface ChannelSettings {
 
 // prettier-ignore
 export const CHANNELS: Record<Role, ChannelSettings> = {
-  kick:           { stem: 'drums',  levelDb: -4.5,  highPassHz: 25,  pan: 0,     spread: 0,    reverbSend: 0,    delaySend: 0,    timingMs: 0 },
+  kick:           { stem: 'drums',  levelDb: -4.5,  highPassHz: 20,  pan: 0,     spread: 0,    reverbSend: 0,    delaySend: 0,    timingMs: 0 },
   snare:          { stem: 'drums',  levelDb: -12,   highPassHz: 130, pan: 0,     spread: 0,    reverbSend: 0.2,  delaySend: 0,    timingMs: 1 },
   clap:           { stem: 'drums',  levelDb: -12,   highPassHz: 300, pan: 0,     spread: 0,    reverbSend: 0.3,  delaySend: 0,    timingMs: 1.5 },
   rim:            { stem: 'drums',  levelDb: -18,   highPassHz: 250, pan: -0.15, spread: 0,    reverbSend: 0.3,  delaySend: 0,    timingMs: 2 },
@@ -36,7 +36,7 @@ export const CHANNELS: Record<Role, ChannelSettings> = {
   riser:          { stem: 'drums',  levelDb: -13,   highPassHz: 200, pan: 0,     spread: 0,    reverbSend: 0.3,  delaySend: 0,    timingMs: 0 },
   downlifter:     { stem: 'drums',  levelDb: -18,   highPassHz: 300, pan: 0,     spread: 0,    reverbSend: 0,    delaySend: 0,    timingMs: 0 },
   impact:         { stem: 'drums',  levelDb: -10,   highPassHz: 30,  pan: 0,     spread: 0,    reverbSend: 0.5,  delaySend: 0,    timingMs: 0 },
-  bass:           { stem: 'bass',   levelDb: -4.5,  highPassHz: 28,  pan: 0,     spread: 0,    reverbSend: 0,    delaySend: 0,    timingMs: 1 },
+  bass:           { stem: 'bass',   levelDb: -4.5,  highPassHz: 15,  pan: 0,     spread: 0,    reverbSend: 0,    delaySend: 0,    timingMs: 1 },
   chords:         { stem: 'melody', levelDb: -7.5,  highPassHz: 190, pan: 0,     spread: 0.55, reverbSend: 0.3,  delaySend: 0.16, timingMs: 4 },
   lead:           { stem: 'melody', levelDb: -7,    highPassHz: 220, pan: 0,     spread: 0.1,  reverbSend: 0.33, delaySend: 0.3,  timingMs: 3 },
   pad:            { stem: 'melody', levelDb: -13,   highPassHz: 260, pan: 0,     spread: 0.6,  reverbSend: 0.5,  delaySend: 0,    timingMs: 6 },

@@ -3,7 +3,7 @@ import { convertDbToGain, SAMPLE_RATE, type StemPcm } from '../../pcm.js';
 import { multiplySamples, sumStems } from './signal.js';
 
 /** Leaves room below -1 dBTP for the error of the inter-sample peak estimate. */
-const CEILING = convertDbToGain(-1.9);
+const CEILING = convertDbToGain(-2);
 /** The gain is computed at this interval and interpolated linearly. Block lengths are multiples of it. */
 const INTERVAL_FRAME_COUNT = 32;
 const INTERVAL_SEC = INTERVAL_FRAME_COUNT / SAMPLE_RATE;
