@@ -6,7 +6,7 @@ module.exports = {
   // Vitest runs the tests that load the native audio engine.
   testPathIgnorePatterns: ['/src/audio/', '/dev/native-audio-host/'],
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@sentry|nanoid))',
+    'node_modules/(?!(@?react-native|@react-navigation|@sentry/react-native|nanoid))',
   ],
   testTimeout: 60_000,
 };
