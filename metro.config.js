@@ -1,5 +1,9 @@
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const { withSentryConfig } = require('@sentry/react-native/metro');
 
-module.exports = mergeConfig(getDefaultConfig(__dirname), {
-  resolver: { blockList: /\/server\/(node_modules|data)\// },
-});
+// Sentry adds the debug id that pairs a bundle with its uploaded source map.
+module.exports = withSentryConfig(
+  mergeConfig(getDefaultConfig(__dirname), {
+    resolver: { blockList: /\/server\/(node_modules|data)\// },
+  }),
+);
