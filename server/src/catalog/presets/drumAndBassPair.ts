@@ -54,7 +54,7 @@ export const DRUM_AND_BASS_PAIR: PresetPair = {
       kit: DRUM_AND_BASS.kits.tight,
       bassLine: DRUM_AND_BASS.grooves.twoStep.bassLines[1],
       progression: [1, 5, 4, 1],
-      chordShape: 'seventh',
+      chordShape: 'ninth',
       chordRhythm: DRUM_AND_BASS.chordRhythms.stabs,
       instruments: {
         bass: 'reeseBass',

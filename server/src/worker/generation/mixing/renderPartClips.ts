@@ -5,11 +5,7 @@ import type { NoteRenderer } from '../instruments/createNoteRenderer.js';
 import type { NoteParameters } from '../instruments/sound.js';
 import { memoize } from '../memoize.js';
 import { Random } from '../random.js';
-import {
-  convertBarsToFrames,
-  convertSecToFrames,
-  getStepSec,
-} from '../timing.js';
+import { convertSecToFrames, getStepSec } from '../timing.js';
 import type { TrackSpec } from '../trackSpec.js';
 import { CHANNELS, computeLevelDb, type ChannelSettings } from './channels.js';
 import { mixClips, type Clip } from './clip.js';

@@ -76,7 +76,7 @@ export const FAMILY_SENTENCES: LabelSentences<
   guitar: 'a folk, country or rock band, flamenco around a campfire',
   choir: 'a church or cathedral, angels, prayer and hymns',
   bells: 'Christmas snow, a lullaby, toys and fairy tales',
-  flute: 'birds in a bamboo forest, an ancient temple, meditation',
+  flute: 'birds in a bamboo forest, wind over meadows and streams',
   steelDrum: 'a Caribbean island, calypso, coconuts and rum',
   brass: 'a victory parade, a marching band, a royal fanfare',
   synth: 'retro arcade video games, computers and lasers',

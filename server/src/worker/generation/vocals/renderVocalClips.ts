@@ -9,7 +9,7 @@ import {
 import type { Random } from '../random.js';
 import type { Delivery } from '../style/style.js';
 import { convertSecToFrames, getStepSec } from '../timing.js';
-import { synthesizeSpeech } from './speech.js';
+import { isVowel, synthesizeSpeech } from './speech.js';
 import { OUTPUT_RMS_LEVEL, Vocoder, type Performance } from './Vocoder.js';
 import type { Voice } from './voices.js';
 
@@ -33,8 +33,6 @@ const LAYER_SETTINGS: Record<VocalLayer, LayerSettings> = {
 };
 /** A rap is drier than a sung line, so that its words stay distinct. */
 const SEND_FACTORS: Record<Delivery, number> = { sung: 1, rap: 0.35 };
-/** Time before a line's first note, for its opening consonants. */
-const LEAD_IN_SEC = 0.4;
 /** The RMS level at which a voice in both channels measures about 0 LUFS. */
 const REFERENCE_RMS_LEVEL = Math.SQRT1_2;
 const MAX_TIMING_OFFSET_SEC = 0.003;
@@ -48,18 +46,19 @@ export async function renderVocalClips(
 ): Promise<Clip[]> {
   const clips: Clip[] = [];
   for (const text of new Set(lines.map(line => line.text))) {
-    const vocoder = new Vocoder(await synthesizeSpeech(text, voice));
+    const speech = await synthesizeSpeech(text, voice);
+    const vocoder = new Vocoder(speech);
+    // A take starts this long before its first note, for its opening consonants.
+    const [{ startSec: leadInSec }] = speech.phonemes.filter(isVowel);
     const renderTake = memoize((performance: Performance) =>
       vocoder.renderPerformance(performance, random),
     );
     for (const line of lines.filter(candidate => candidate.text === text)) {
       const { levelDb, pan, delaySec, reverbSend, delaySend } =
         LAYER_SETTINGS[line.layer];
-      const samples = renderTake(createPerformance(line, bpm));
+      const samples = renderTake(createPerformance(line, bpm, leadInSec));
       const offsetSec =
-        delaySec -
-        LEAD_IN_SEC +
-        random.nextFloat(-1, 1) * MAX_TIMING_OFFSET_SEC;
+        delaySec - leadInSec + random.nextFloat(-1, 1) * MAX_TIMING_OFFSET_SEC;
       clips.push({
         pcm: [samples, samples],
         startFrame: convertSecToFrames(
@@ -80,10 +79,11 @@ export async function renderVocalClips(
 function createPerformance(
   { notes, delivery, layer }: VocalLine,
   bpm: number,
+  leadInSec: number,
 ): Performance {
   // Whole milliseconds make the repeats of a line equal, so that they share one take.
   const getTimeSec = (step: number) =>
-    LEAD_IN_SEC +
+    leadInSec +
     Math.round(1000 * (step - notes[0].startStep) * getStepSec(bpm)) / 1000;
   return {
     notes: notes.map(note => ({
