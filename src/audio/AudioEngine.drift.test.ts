@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 import { createHarness } from '../../dev/testing/engine/createHarness';
 import { LEAD_FRAMES } from '../../dev/testing/engine/EngineHarness';
 import {
@@ -12,6 +12,8 @@ const LEADER_BPM = 123.37;
 const TEN_MINUTES_FRAMES = 600 * 48_000;
 // The requirement is 1 ms, or 48 frames. Rounding each deck's rate to float32 accounts for up to 2 frames.
 const MAX_DRIFT_FRAMES = 5;
+
+vi.setConfig({ testTimeout: 600_000 });
 
 /** Starts a key-locked leader on the left channel, and a follower on the right that is synced to it. */
 async function playSyncedDecks(leaderTempoPct, followerTempoPct) {

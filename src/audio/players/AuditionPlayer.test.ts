@@ -51,15 +51,16 @@ it.each([
   expect(findPulseIndexes((await harness.render(0.3))[0])).toEqual([0]);
 });
 
-it('reports progress through what remains of a short track', async () => {
+it('stops at the end of a track that has less than 30 s left', async () => {
   const { harness, audition } = await startAudition({
-    durationMs: 5000,
+    durationMs: 2000,
     markPositionsMs: [1000],
   });
 
-  await harness.render(1.032);
+  const [left] = await harness.render(1.1);
 
-  expect(audition.getProgress()).toBe(0.25);
+  expect(findPulseIndexes(left)).toEqual([2, 3]);
+  expect(audition.store.getState().status).toBe('idle');
 });
 
 it('does not affect a playing deck', async () => {

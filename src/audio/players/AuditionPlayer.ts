@@ -90,17 +90,6 @@ export class AuditionPlayer {
     this.store.setState({ trackId: null, status: 'idle' });
   }
 
-  /** Returns the played fraction, from 0 to 1. */
-  getProgress(): number {
-    const transport = this.loader.getReadyTransport();
-    if (!transport) return 0;
-    const { startFrame, endFrame } = transport.playableRange;
-    return (
-      (convertMsToFrames(transport.getPositionMs()) - startFrame) /
-      (endFrame - startFrame)
-    );
-  }
-
   private playRange(transport: Transport): void {
     const range = transport.playableRange;
     const startFrame = getCommandFrame(this.access.backend);
