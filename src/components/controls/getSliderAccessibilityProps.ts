@@ -19,7 +19,8 @@ export function getSliderAccessibilityProps({
 }: SliderDescription): ViewProps {
   return {
     accessible: true,
-    role: 'slider',
+    // iOS gives `role="slider"` no adjustable trait, and `role` would override this.
+    accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuemin': 0,
     'aria-valuemax': 100,

@@ -16,7 +16,7 @@ import { computeOverviewLevels } from './peakLevels';
 
 const BAR_PITCH = 2.5;
 const BAR_WIDTH = 1.5;
-const MARK_SIZE = 3;
+const MARK_SIZE = 2.5;
 /** Small, because a stray touch would move a playing track. */
 const HIT_SLOP = 4;
 const SEEK_STEP_MS = 10_000;
@@ -44,6 +44,8 @@ interface WaveformOverviewProps {
   color: ColorName;
   getPositionMs(): number;
   onSeek(positionMs: number): void;
+  onDrag?(positionMs: number): void;
+  onDragEnd?(): void;
 }
 
 /** The whole track, as wide as its parent. A touch seeks. */
@@ -56,6 +58,8 @@ export function WaveformOverview({
   color,
   getPositionMs,
   onSeek,
+  onDrag,
+  onDragEnd,
 }: WaveformOverviewProps) {
   const { colors } = useTheme();
   const { width, onLayout } = useViewSize();
@@ -72,11 +76,18 @@ export function WaveformOverview({
     createMarkPath((mark.positionMs / durationMs) * width),
   );
 
-  function seekToPoint({ x }: TouchPoint) {
-    onSeek(clamp(x / width, 0, 1) * durationMs);
+  function convertPointToMs({ x }: TouchPoint): number {
+    return clamp(x / width, 0, 1) * durationMs;
   }
 
-  const gesture = useTouchGesture({ onTouchStart: seekToPoint }, HIT_SLOP);
+  const gesture = useTouchGesture(
+    {
+      onTouchStart: point => onSeek(convertPointToMs(point)),
+      onTouchMove: point => onDrag?.(convertPointToMs(point)),
+      onTouchEnd: onDragEnd,
+    },
+    HIT_SLOP,
+  );
 
   return (
     <GestureDetector gesture={gesture}>

@@ -16,10 +16,15 @@ import {
   type TileRange,
 } from './tileGeometry';
 
-const SHAPE_FACTORIES = {
-  stacked: createStackedShapes,
-  lanes: createLaneShapes,
+const LAYOUT_STYLES = {
+  stacked: {
+    createShapes: createStackedShapes,
+    gridOpacity: 1,
+    barLineWidth: 1.5,
+  },
+  lanes: { createShapes: createLaneShapes, gridOpacity: 0.55, barLineWidth: 1 },
 };
+const BEAT_LINE_OPACITY = 0.4;
 const MUTED_STEM_OPACITY = 0.24;
 
 const Frame = styled.View`
@@ -62,10 +67,10 @@ export const WaveformTile = memo(function WaveformTileContent({
   mutedStems,
 }: WaveformTileProps) {
   const { colors } = useTheme();
+  const { createShapes, gridOpacity, barLineWidth } = LAYOUT_STYLES[stemLayout];
   const shapes = useMemo(
-    () =>
-      SHAPE_FACTORIES[stemLayout](waveform, { tileIndex, pointsPerMs }, height),
-    [stemLayout, waveform, tileIndex, pointsPerMs, height],
+    () => createShapes(waveform, { tileIndex, pointsPerMs }, height),
+    [createShapes, waveform, tileIndex, pointsPerMs, height],
   );
   const { barXs, beatXs } = getGridLines({ bpm, gridOffsetMs }, durationMs, {
     tileIndex,
@@ -91,12 +96,13 @@ export const WaveformTile = memo(function WaveformTileContent({
         <Path
           d={createLinesPath(beatXs, height)}
           stroke={colors.text}
-          strokeOpacity={0.4}
+          strokeOpacity={BEAT_LINE_OPACITY * gridOpacity}
         />
         <Path
           d={createLinesPath(barXs, height)}
           stroke={colors.text}
-          strokeWidth={1.5}
+          strokeOpacity={gridOpacity}
+          strokeWidth={barLineWidth}
         />
       </Svg>
     </Frame>

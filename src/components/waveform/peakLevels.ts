@@ -5,7 +5,7 @@ const STEM_COUNT = STEM_NAMES.length;
 /** Statistics use a subsample, so their cost does not depend on the track's duration. */
 const REFERENCE_SAMPLE_COUNT = 997;
 const SAMPLES_PER_OVERVIEW_BAR = 47;
-const REFERENCE_QUANTILE = 0.98;
+const REFERENCE_QUANTILE = 0.99;
 /** Keeps a nearly silent track from being scaled up to full height. */
 const MIN_REFERENCE_LEVEL = 16;
 

@@ -23,14 +23,22 @@ function getVerticalExtent({ stem, path }) {
 }
 
 it('nests the stacked stems, outermost first', () => {
-  const shapes = createStackedShapes(STEADY_WAVEFORM, FIRST_TILE, 42);
+  const shapes = createStackedShapes(STEADY_WAVEFORM, FIRST_TILE, 44);
 
   expect(shapes.map(getVerticalExtent)).toEqual([
-    ['melody', 1, 41],
-    ['bass', 5, 37],
-    ['vocal', 11, 31],
-    ['drums', 13, 29],
+    ['melody', 2, 42],
+    ['bass', 6, 38],
+    ['vocal', 12, 32],
+    ['drums', 14, 30],
   ]);
+});
+
+it('draws a quarter of the reference level at an eighth of the height', () => {
+  const waveform = { ...STEADY_WAVEFORM, referenceLevels: { mixture: 400 } };
+
+  const [outline] = createStackedShapes(waveform, FIRST_TILE, 44);
+
+  expect(getVerticalExtent(outline)).toEqual(['melody', 19.5, 24.5]);
 });
 
 it('centres each stem in its own lane', () => {

@@ -1,3 +1,4 @@
+import { clamp } from 'react-native-reanimated';
 import {
   BEATS_PER_BAR,
   convertBeatToMs,
@@ -10,6 +11,11 @@ import { getStemPeak, type Waveform } from './peakLevels';
 export const TILE_WIDTH = 192;
 /** Tiles overlap by this many points, which hides the antialiased seam between them. */
 export const TILE_OVERLAP = 1;
+
+const VERTICAL_MARGIN = 2;
+const LANE_CENTER_LINE_WIDTH = 1;
+/** The peaks of a mastered track are nearly constant, so the stack is expanded to show its beats. */
+const EXPANSION_EXPONENT = 1.5;
 
 /** From the centre line outwards. */
 const STACK_ORDER: readonly StemName[] = ['drums', 'vocal', 'bass', 'melody'];
@@ -64,16 +70,16 @@ function getColumnPeaks(
   );
 }
 
-/** Returns an outline that is symmetric about `centerY`. A level of `fullLevel` or more reaches `radius`. */
+/** Returns an outline that is symmetric about `centerY`. A level of 1 reaches `radius`. */
 function createEnvelopePath(
   levels: readonly number[],
-  fullLevel: number,
+
   centerY: number,
   radius: number,
 ): string {
   const center = Math.round(centerY * PATH_UNITS_PER_POINT);
   const offsets = levels.map(level =>
-    Math.round(Math.min(level / fullLevel, 1) * radius * PATH_UNITS_PER_POINT),
+    Math.round(level * radius * PATH_UNITS_PER_POINT),
   );
   const upperEdge = offsets.map((offset, x) => `${x} ${center - offset}`);
   const lowerEdge = offsets.map((offset, x) => `${x} ${center + offset}`);
@@ -86,17 +92,28 @@ export function createStackedShapes(
   range: TileRange,
   height: number,
 ): StemShape[] {
-  const fullLevel = waveform.referenceLevels.mixture;
-  let levels: number[] = [];
-  return STACK_ORDER.map(stem => {
-    levels = getColumnPeaks(waveform, stem, range).map(
-      (peak, x) => peak + (levels[x] ?? 0),
+  let totals: number[] = [];
+  const stack = STACK_ORDER.map(stem => {
+    totals = getColumnPeaks(waveform, stem, range).map(
+      (peak, x) => peak + (totals[x] ?? 0),
     );
+    return { stem, sums: totals };
+  });
+  const columnScales = totals.map(total => {
+    const level = Math.min(total / waveform.referenceLevels.mixture, 1);
+    return level ** EXPANSION_EXPONENT / Math.max(total, 1);
+  });
+  return stack.reverse().map(({ stem, sums }) => {
+    const levels = sums.map((sum, x) => sum * columnScales[x]);
     return {
       stem,
-      path: createEnvelopePath(levels, fullLevel, height / 2, height / 2 - 1),
+      path: createEnvelopePath(
+        levels,
+        height / 2,
+        height / 2 - VERTICAL_MARGIN,
+      ),
     };
-  }).reverse();
+  });
 }
 
 export function createLaneShapes(
@@ -105,15 +122,15 @@ export function createLaneShapes(
   height: number,
 ): StemShape[] {
   const laneHeight = height / STEM_NAMES.length;
-  return STEM_NAMES.map((stem, laneIndex) => ({
-    stem,
-    path: createEnvelopePath(
-      getColumnPeaks(waveform, stem, range),
-      waveform.referenceLevels.stem,
-      (laneIndex + 0.5) * laneHeight,
-      laneHeight / 2 - 2,
-    ),
-  }));
+  const radius = laneHeight / 2 - VERTICAL_MARGIN;
+  const minLevel = LANE_CENTER_LINE_WIDTH / 2 / radius;
+  return STEM_NAMES.map((stem, laneIndex) => {
+    const levels = getColumnPeaks(waveform, stem, range).map(peak =>
+      clamp(peak / waveform.referenceLevels.stem, minLevel, 1),
+    );
+    const centerY = (laneIndex + 0.5) * laneHeight;
+    return { stem, path: createEnvelopePath(levels, centerY, radius) };
+  });
 }
 
 /** Returns the x coordinates, relative to the tile, of its downbeats and of its other beats. */

@@ -7,10 +7,9 @@ const SILENT_WAVEFORM = createWaveform({
   values: new Uint8Array(0),
 });
 
-/** Returns the waveform of a downloaded track. It is flat until the peaks have been read. */
-export function useWaveform(trackId: string): Waveform {
+function useWaveformQuery(trackId: string) {
   const { packageReader } = useAccountServices().library;
-  const { data } = useQuery({
+  return useQuery({
     queryKey: ['waveform', trackId],
     queryFn: async () => createWaveform(await packageReader.readPeaks(trackId)),
     // The file is local and immutable, and up to 720 KB.
@@ -18,5 +17,13 @@ export function useWaveform(trackId: string): Waveform {
     staleTime: 'static',
     gcTime: 0,
   });
-  return data ?? SILENT_WAVEFORM;
+}
+
+/** Returns the waveform of a downloaded track. It is flat until the peaks have been read. */
+export function useWaveform(trackId: string): Waveform {
+  return useWaveformQuery(trackId).data ?? SILENT_WAVEFORM;
+}
+
+export function useIsWaveformUnreadable(trackId: string): boolean {
+  return useWaveformQuery(trackId).isError;
 }

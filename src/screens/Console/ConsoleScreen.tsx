@@ -6,6 +6,7 @@ import { useViewSize } from '../../hooks/useViewSize';
 import { Fill } from '../../theme/layout';
 import { ConsoleProvider } from './ConsoleProvider';
 import { ConsoleSections } from './ConsoleSections';
+import { RotationPrompt } from './RotationPrompt';
 
 const MIN_MARGIN = 4;
 
@@ -34,6 +35,7 @@ export function ConsoleScreen() {
         <ConsoleProvider width={width} height={height}>
           {isLandscape && <ConsoleSections />}
         </ConsoleProvider>
+        <RotationPrompt isPortrait={width > 0 && !isLandscape} />
       </Fill>
     </Background>
   );

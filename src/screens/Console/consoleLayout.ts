@@ -27,7 +27,7 @@ const EXPANDED_METRICS = {
   transportHeight: 60,
   centerWidthFraction: 0.42,
   minDeckHeight: 324,
-  maxWaveformsFraction: 0.2,
+  maxWaveformsFraction: 0.18,
 };
 
 export interface ConsoleLayout {
@@ -90,6 +90,8 @@ export function computeConsoleLayout(
     centerWidth: width - 2 * deckWidth,
     waveformsHeight,
     deckHeight,
-    platterSize: Math.min(maxPlatterSize, deckHeight - rows.markRowHeight),
+    platterSize:
+      Math.min(maxPlatterSize, deckHeight - rows.markRowHeight) -
+      2 * SECTION_GAP,
   };
 }

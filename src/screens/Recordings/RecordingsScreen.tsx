@@ -15,6 +15,8 @@ export function RecordingsScreen() {
   const { library, player } = useEngine().recorder;
   const recordings = useStore(library.store, state => state.recordings);
   const [selectedId, setSelectedId] = useState<string | null>(null);
+  const selectedRecording =
+    recordings.find(({ id }) => id === selectedId) ?? recordings[0];
 
   useEffect(() => {
     void library.refresh();
@@ -26,12 +28,10 @@ export function RecordingsScreen() {
       <FlatList
         data={recordings}
         keyExtractor={recording => recording.id}
-        renderItem={({ item, index }) => (
+        renderItem={({ item }) => (
           <RecordingCard
             recording={item}
-            isSelected={
-              selectedId === null ? index === 0 : item.id === selectedId
-            }
+            isSelected={item === selectedRecording}
             onSelect={() => setSelectedId(item.id)}
           />
         )}

@@ -82,6 +82,8 @@ export function Pad({
           ...(holdAction ? [{ name: 'hold', label: holdAction.label }] : []),
         ]}
         onAccessibilityAction={performAction}
+        // Without this handler, VoiceOver activates the pad with a synthesized touch.
+        onAccessibilityTap={onActivate}
         style={[styles.target, isPressed && styles.pressed]}
       >
         <PadFace variant={isOn ? activeVariant : offVariant} {...faceProps} />

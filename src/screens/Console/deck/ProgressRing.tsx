@@ -5,9 +5,11 @@ import { createArcPath } from '../../../components/controls/arcPath';
 import { useDeckState, useEngine } from '../../../hooks/audio/useEngine';
 import { useSampledState } from '../../../hooks/audio/useSampledState';
 import { getDeckColor, type DeckProps } from '../deckStyles';
+import { RIM_RADIUS_FRACTION } from './platterGeometry';
 import type { PlatterZone } from './usePlatterGesture';
 import { PLATTER_VIEW_BOX, PLATTER_VIEW_BOX_SIZE } from './VinylDisc';
 
+const TOP_RADIUS = (RIM_RADIUS_FRACTION * PLATTER_VIEW_BOX_SIZE) / 2;
 const RING_RADIUS = 97;
 const RING_WIDTH_POINTS = 3;
 const MAX_ANGLE_DEG = 359;
@@ -41,10 +43,15 @@ export function ProgressRing({ deckId, size, touchedZone }: ProgressRingProps) {
       strokeWidth={(RING_WIDTH_POINTS * PLATTER_VIEW_BOX_SIZE) / size}
     >
       {touchedZone === 'top' && (
-        <Circle r={84} fill={color} fillOpacity={0.1} />
+        <Circle r={TOP_RADIUS} fill={color} fillOpacity={0.1} />
       )}
       {touchedZone === 'rim' && (
-        <Circle r={91} stroke={color} strokeWidth={14} strokeOpacity={0.25} />
+        <Circle
+          r={(TOP_RADIUS + RING_RADIUS) / 2}
+          stroke={color}
+          strokeWidth={RING_RADIUS - TOP_RADIUS}
+          strokeOpacity={0.25}
+        />
       )}
       <Circle r={RING_RADIUS} stroke={colors.surfaceElevated} />
       {angleDeg > 0 && (

@@ -39,7 +39,7 @@ export const VinylDisc = memo(function VinylDiscContent({
       viewBox={PLATTER_VIEW_BOX}
     >
       <Circle r={DISC_RADIUS} fill={DISC_COLOR} stroke={EDGE_COLOR} />
-      <G fill="#dfeaf5" fillOpacity={0.014}>
+      <G fill="white" fillOpacity={0.012}>
         {HIGHLIGHT_PATHS.map(path => (
           <Path key={path} d={path} />
         ))}

@@ -3,7 +3,7 @@ import type { TouchPoint } from '../../../components/controls/useTouchGesture';
 /** 33⅓ revolutions per minute. */
 export const MS_PER_DEGREE = 1800 / 360;
 
-const RIM_RADIUS_FRACTION = 0.84;
+export const RIM_RADIUS_FRACTION = 0.8;
 /** Inside this radius a small movement is a large angle, so it is ignored. */
 const DEAD_ZONE_RADIUS_FRACTION = 0.1;
 

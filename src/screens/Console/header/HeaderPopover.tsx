@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { Pressable, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
@@ -24,14 +25,15 @@ const Card = styled(Panel)`
   border-color: ${({ theme }) => theme.colors.border};
 `;
 
-export function HeaderPopover() {
+function Popover({ name }: { name: keyof typeof ANCHOR_OFFSETS }) {
   const { layout, store } = useConsole();
-  const openPopover = useStore(store, state => state.openPopover);
-  if (openPopover === null) return null;
 
   function closePopover() {
     store.setState({ openPopover: null });
   }
+
+  // Android's back button closes the popover and not the Console.
+  usePreventRemove(true, closePopover);
 
   return (
     <Overlay
@@ -45,15 +47,18 @@ export function HeaderPopover() {
         style={StyleSheet.absoluteFill}
         onPress={closePopover}
       />
-      <Card
-        style={{ top: layout.headerHeight, left: ANCHOR_OFFSETS[openPopover] }}
-      >
-        {openPopover === 'menu' ? (
+      <Card style={{ top: layout.headerHeight, left: ANCHOR_OFFSETS[name] }}>
+        {name === 'menu' ? (
           <ConsoleMenu onClose={closePopover} />
         ) : (
-          <KeyControls deckId={openPopover} />
+          <KeyControls deckId={name} />
         )}
       </Card>
     </Overlay>
   );
+}
+
+export function HeaderPopover() {
+  const name = useStore(useConsole().store, state => state.openPopover);
+  return name && <Popover name={name} />;
 }

@@ -7,11 +7,14 @@ import type { DeckId } from '../../../models/deck';
 import { Fill, Row } from '../../../theme/layout';
 import { useConsole } from '../ConsoleContext';
 import { ConsoleText } from '../controls/ConsoleText';
+import { useDelayedValue } from '../useDelayedValue';
 import { getHintAnchor } from './getHintAnchor';
 import { dismissHints, HINT_NAMES, type HintName } from './hintStore';
 
 const CALLOUT_WIDTH = 198;
 const ARROW_SIZE = 12;
+/** Keeps the next hint from appearing under the finger that completed the previous one. */
+const NEXT_HINT_DELAY_MS = 700;
 
 const HINT_MESSAGES: Record<HintName, string> = {
   play: 'Press play to start the track',
@@ -47,19 +50,25 @@ function useHintDeckId(): DeckId {
   return isDeckAPlaying || (isDeckAReady && !isDeckBPlaying) ? 'A' : 'B';
 }
 
+function useVisibleHint(): HintName | undefined {
+  const hintName = useStore(useConsole().hintStore, state =>
+    state.pendingHints.at(0),
+  );
+  const delayedHintName = useDelayedValue(hintName, NEXT_HINT_DELAY_MS);
+  return hintName === delayedHintName ? hintName : undefined;
+}
+
 export function HintCallout() {
   const { layout, store, hintStore } = useConsole();
-  const pendingHints = useStore(hintStore, state => state.pendingHints);
+  const hintName = useVisibleHint();
   const areStemsVisible = useStore(
     store,
     state => state.selectedPanel === 'stems',
   );
   const deckId = useHintDeckId();
   const isDeckReady = useIsDeckReady(deckId);
-  if (pendingHints.length === 0 || !isDeckReady || !areStemsVisible)
-    return null;
+  if (!hintName || !isDeckReady || !areStemsVisible) return null;
 
-  const [hintName] = pendingHints;
   const { x, bottom } = getHintAnchor(layout, hintName, deckId);
   const left = clamp(x - CALLOUT_WIDTH / 2, 0, layout.width - CALLOUT_WIDTH);
   return (

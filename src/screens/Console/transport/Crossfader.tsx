@@ -17,13 +17,13 @@ const Track = styled.View`
   flex-direction: row;
   align-self: stretch;
   margin: 0px 6px;
-  gap: 5px;
+  border-radius: 2px;
+  overflow: hidden;
 `;
 
 const TrackHalf = styled.View<{ $deckId: DeckId }>`
   flex: 1;
   height: 4px;
-  border-radius: 2px;
   background-color: ${({ theme, $deckId }) => theme.colors[getDeckColor($deckId)]};
 `;
 
