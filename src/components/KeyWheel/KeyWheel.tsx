@@ -120,15 +120,11 @@ function KeyOption({
 interface KeyWheelProps {
   value: CamelotKey;
   /** The colour behind the wheel. */
-  gapColor?: ColorName;
+  gapColor: ColorName;
   onChange(key: CamelotKey): void;
 }
 
-function KeyWheelView({
-  value,
-  gapColor = 'background',
-  onChange,
-}: KeyWheelProps) {
+function KeyWheelView({ value, gapColor, onChange }: KeyWheelProps) {
   const { device } = usePlatform();
   const { width, onLayout } = useViewSize();
   const diameter = width || MAX_DIAMETER;

@@ -1,15 +1,14 @@
-import { useField, useFormikContext } from 'formik';
+import { useFormikContext } from 'formik';
 import { useRef } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 import styled from 'styled-components/native';
 import { CreditBalance } from '../../components/CreditBalance';
-import { KeyWheel } from '../../components/KeyWheel/KeyWheel';
+import { KeyField } from '../../components/KeyWheel/KeyField';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { VocalSelector } from '../../components/VocalSelector';
 import { formatDuration } from '../../formatting/values';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
-import type { CamelotKey } from '../../models/camelot';
 import { Column } from '../../theme/layout';
 import {
   BPM_RANGE,
@@ -28,18 +27,6 @@ const KeyLabel = styled(Text)`
   position: absolute;
   top: 4px;
 `;
-
-function KeyField() {
-  const [{ value }, , { setValue }] = useField<CamelotKey>('key');
-  return (
-    <View>
-      <KeyLabel variant="label" color="textSecondary" aria-hidden>
-        Key
-      </KeyLabel>
-      <KeyWheel value={value} onChange={setValue} />
-    </View>
-  );
-}
 
 export function GenerateForm({
   errorMessage,
@@ -90,7 +77,12 @@ export function GenerateForm({
             step={LENGTH_STEP_SEC}
             formatValue={lengthSec => formatDuration(lengthSec * 1000)}
           />
-          <KeyField />
+          <View>
+            <KeyLabel variant="label" color="textSecondary" aria-hidden>
+              Key
+            </KeyLabel>
+            <KeyField gapColor="background" />
+          </View>
         </Column>
       </Column>
     </Screen>

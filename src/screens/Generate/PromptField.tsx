@@ -15,11 +15,13 @@ import {
 } from './generationForm';
 
 const styles = StyleSheet.create({
-  // The margin keeps scrolled text clear of the counter.
+  // The margins keep scrolled text clear of the outline and the counter.
   input: {
-    minHeight: 64,
+    minHeight: 54,
     maxHeight: 160,
+    marginTop: 10,
     marginBottom: 32,
+    paddingTop: 0,
     paddingBottom: 0,
     verticalAlign: 'top',
   },

@@ -66,3 +66,12 @@ it('stops at the end of the track', () => {
 
   expect(scrubber.getPositionMs()).toBe(60_000);
 });
+
+it('stays paused after a drag to the end of a playing track', () => {
+  const { player, scrubber } = createScrubber({ isPlaying: true });
+
+  scrubber.scrubTo(60_000);
+  scrubber.endScrub();
+
+  expect(player.store.getState().isPlaying).toBe(false);
+});

@@ -69,7 +69,10 @@ export class Scrubber {
       stalePositionMs: this.player.getPositionMs(),
     };
     this.player.seek(this.pendingSeek.positionMs);
-    if (this.scrub?.shouldResume) this.player.play();
+    // At the end of the track, `play` would restart it.
+    if (this.scrub?.shouldResume && positionMs < this.durationMs) {
+      this.player.play();
+    }
     this.scrub = null;
   }
 

@@ -19,7 +19,7 @@ const MetronomeButton = styled(IconButton)`
 `;
 
 const PositionText = styled(Text)`
-  flex: 1;
+  flex-grow: 1;
   font-size: 20px;
 `;
 
@@ -36,8 +36,7 @@ function PositionReadout() {
       variant="number"
       role="timer"
       align="center"
-      numberOfLines={1}
-      adjustsFontSizeToFit
+      maxFontSizeMultiplier={1.2}
     >
       {positionText}
     </PositionText>

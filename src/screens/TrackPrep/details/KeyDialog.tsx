@@ -1,13 +1,6 @@
-import { useField } from 'formik';
-import { KeyWheel } from '../../../components/KeyWheel/KeyWheel';
-import type { CamelotKey } from '../../../models/camelot';
+import { KeyField } from '../../../components/KeyWheel/KeyField';
 import { useEditor } from '../EditorContext';
 import { FormDialog } from '../FormDialog';
-
-function KeyField() {
-  const [{ value }, , { setValue }] = useField<CamelotKey>('key');
-  return <KeyWheel value={value} gapColor="surface" onChange={setValue} />;
-}
 
 export function KeyDialog({ onClose }: { onClose(): void }) {
   const { draft, dispatch } = useEditor();
@@ -19,7 +12,7 @@ export function KeyDialog({ onClose }: { onClose(): void }) {
       onSubmit={details => dispatch({ type: 'setDetails', details })}
       onClose={onClose}
     >
-      <KeyField />
+      <KeyField gapColor="surface" />
     </FormDialog>
   );
 }

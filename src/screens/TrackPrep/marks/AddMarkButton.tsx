@@ -1,5 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 import { useState } from 'react';
+import styled from 'styled-components/native';
 import { Button } from '../../../components/Button';
 import { usePlatform } from '../../../contexts/AppServicesContext';
 import { useToast } from '../../../contexts/OverlayContext';
@@ -7,6 +8,11 @@ import { createMark, MAX_MARK_COUNT, type Mark } from '../../../models/Mark';
 import { canAddMark } from '../../../reducers/trackDraftReducer';
 import { useEditor } from '../EditorContext';
 import { MarkDialog } from './MarkDialog';
+
+/** Wraps its label when large text leaves too little room in the row. */
+const ShrinkingButton = styled(Button)`
+  flex-shrink: 1;
+`;
 
 export function AddMarkButton() {
   const { draft, dispatch, scrubber } = useEditor();
@@ -28,7 +34,7 @@ export function AddMarkButton() {
 
   return (
     <>
-      <Button
+      <ShrinkingButton
         variant={canAddMark(marks) ? 'accent' : 'neutral'}
         icon="flag-plus"
         label="Add mark"
