@@ -22,7 +22,7 @@ import { SignInScreen } from '../screens/SignIn/SignInScreen';
 import { StoreScreen } from '../screens/Store/StoreScreen';
 import { TrackPrepScreen } from '../screens/TrackPrep/TrackPrepScreen';
 import { UnlockScreen } from '../screens/Unlock/UnlockScreen';
-import type { RouteName, RouteParams } from './routes';
+import { isConsoleVisible, type RouteName, type RouteParams } from './routes';
 import { ScreenLayout } from './ScreenLayout';
 
 const Stack = createNativeStackNavigator<RouteParams>();
