@@ -8,7 +8,7 @@ export const DEVELOPMENT_MODEL_PATH = fileURLToPath(
 );
 
 /** Holds the optimized model for the command-line tools, benchmarks and tests. */
-export const DEVELOPMENT_MODEL_CACHE_DIRECTORY = fileURLToPath(
+const DEVELOPMENT_MODEL_CACHE_DIRECTORY = fileURLToPath(
   new URL('../node_modules/.cache/splitwax', import.meta.url),
 );
 

@@ -23,7 +23,7 @@ import {
 import { SegmentEncoder } from './SegmentEncoder.js';
 import { StemMeter } from './StemMeter.js';
 
-export interface StemPackage {
+interface StemPackage {
   manifest: Manifest;
   /** Each stem's RMS level relative to the loudest stem, from 0 to 1. */
   stemLevels: StemRecord<number>;
