@@ -20,7 +20,7 @@ export function RotationPrompt({ isPortrait }: { isPortrait: boolean }) {
     <EmptyState
       icon="phone-rotate-landscape"
       title="Turn your device sideways"
-      message="The console needs a wide screen for its two decks."
+      message="Two decks need a wide screen."
     >
       <Button
         icon="playlist-music"

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { formatDuration } from '../../../formatting/values';
@@ -9,7 +9,18 @@ import { Row, TOUCH_TARGET_SIZE } from '../../../theme/layout';
 import { Blink } from '../controls/Blink';
 import { ConsoleText } from '../controls/ConsoleText';
 import { Pad } from '../controls/Pad';
+import type { Notice } from '../notices/Notice';
 import { useNotice } from '../notices/useNotice';
+
+const SUCCESS_NOTICE: Notice = {
+  tone: 'success',
+  message: 'Mix saved to Recordings',
+};
+const FAILURE_NOTICE: Notice = {
+  tone: 'warning',
+  message:
+    'Recording stopped. Your storage may be full. The mix is saved up to that point.',
+};
 
 const Frame = styled.View`
   width: 52px;
@@ -31,37 +42,27 @@ export function RecordButton() {
   const navigation = useNavigation();
   const showNotice = useNotice();
   const { recorder } = useEngine();
-  const isRecording = useStore(recorder.store, state => state.isRecording);
+  const { isRecording, error } = useStore(recorder.store);
   const elapsedTime = useSampledState(() =>
     formatDuration(recorder.getElapsedMs()),
   );
 
-  useEffect(
-    () =>
-      recorder.store.subscribe((state, previousState) => {
-        if (state.error === null || previousState.error !== null) return;
-        showNotice({
-          tone: 'warning',
-          message:
-            'Recording stopped. Your storage may be full. The mix is saved up to that point.',
-          actions: [
-            { label: 'Open', onPress: () => navigation.navigate('Recordings') },
-          ],
-        });
-      }),
-    [recorder, navigation, showNotice],
+  const showRecordingNotice = useCallback(
+    (notice: Notice) => {
+      const onPress = () => navigation.navigate('Recordings');
+      showNotice({ ...notice, actions: [{ label: 'Open', onPress }] });
+    },
+    [navigation, showNotice],
   );
+
+  useEffect(() => {
+    if (error !== null) showRecordingNotice(FAILURE_NOTICE);
+  }, [error, showRecordingNotice]);
 
   async function stopRecording() {
     await recorder.stop();
-    if (recorder.store.getState().error !== null) return;
-    showNotice({
-      tone: 'success',
-      message: 'Mix saved to Recordings',
-      actions: [
-        { label: 'Open', onPress: () => navigation.navigate('Recordings') },
-      ],
-    });
+    if (recorder.store.getState().error === null)
+      showRecordingNotice(SUCCESS_NOTICE);
   }
 
   return (
