@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 export const RESET_CODE_DIGIT_COUNT = 8;
-export const PLATFORM_PROVIDERS = ['apple', 'google'] as const;
+const PLATFORM_PROVIDERS = ['apple', 'google'] as const;
 
 export type PlatformProvider = (typeof PLATFORM_PROVIDERS)[number];
 

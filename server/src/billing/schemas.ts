@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { trackIdSchema } from '../tracks/schemas.js';
 
-export const LEDGER_REASONS = ['purchase', 'generate', 'refund'] as const;
+const LEDGER_REASONS = ['purchase', 'generate', 'refund'] as const;
 
 const receiptSchema = z.string().min(1).max(65_536);
 

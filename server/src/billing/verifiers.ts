@@ -5,7 +5,7 @@ export const CREDITS_BY_PRODUCT_ID = {
 };
 
 /** `transactionId` is unique across stores. Each renewal of a subscription has its own. */
-export type VerifiedPurchase = { transactionId: string } & (
+type VerifiedPurchase = { transactionId: string } & (
   | { productId: keyof typeof CREDITS_BY_PRODUCT_ID }
   | { productId: 'premium_monthly'; expiresAt: Date }
 );

@@ -3,7 +3,7 @@ import { errorCodeSchema } from '../models/errorCode.js';
 import { camelotKeySchema, trackIdSchema } from '../tracks/schemas.js';
 
 export const JOB_TYPES = ['separate', 'generate'] as const;
-export const JOB_STATUSES = ['queued', 'running', 'done', 'failed'] as const;
+const JOB_STATUSES = ['queued', 'running', 'done', 'failed'] as const;
 export const JOB_STAGES = [
   'decoding',
   'analyzing',
@@ -69,7 +69,6 @@ export const jobListSchema = z
   .object({ jobs: z.array(jobSchema) })
   .meta({ id: 'JobList' });
 
-export type GenerationParams = z.infer<typeof generationParamsSchema>;
 export type GenerationJobRequest = z.infer<typeof generationJobRequestSchema>;
 export type JobRequest = z.infer<typeof jobRequestSchema>;
 export type Job = z.infer<typeof jobSchema>;

@@ -5,13 +5,8 @@ import { mapStems } from '../models/stems.js';
 import { MAX_TEXT_LENGTH } from '../models/trackText.js';
 
 export const MAX_UPLOAD_BYTE_COUNT = 2 ** 30;
-export const TRACK_SOURCES = [
-  'factory',
-  'curated',
-  'imported',
-  'generated',
-] as const;
-export const TRACK_STATUSES = [
+const TRACK_SOURCES = ['factory', 'curated', 'imported', 'generated'] as const;
+const TRACK_STATUSES = [
   'uploading',
   'separating',
   'rendering',
