@@ -86,6 +86,19 @@ describe.each([-8, 8, 20])('key lock at tempoPct %i', tempoPct => {
     expect(Math.abs(measurePitchCents(right, 659.3))).toBeLessThan(5);
   });
 
+  it.each([33, 41])(
+    'keeps the pitch of a sub-bass of %i Hz within 5 cents',
+    async frequencyHz => {
+      const { harness } = await playLocked(tempoPct, {
+        left: () => ({ bass: createTone(frequencyHz) }),
+      });
+
+      const [left] = await harness.render(1.5);
+
+      expect(Math.abs(measurePitchCents(left, frequencyHz))).toBeLessThan(5);
+    },
+  );
+
   it('plays each sixteenth of the drums once, within 2 ms of the grid', async () => {
     const { harness } = await playLocked(tempoPct, {
       left: grid => createPulses(grid, 'drums', 4),

@@ -34,7 +34,7 @@ export class StretchMap {
   }
 
   /** Returns the slice offset that plays `sourceFrame` exactly on time. */
-  getIdealOffset(sourceFrame: number): number {
+  getIdealOffsetFrames(sourceFrame: number): number {
     return Math.round((sourceFrame - this.anchorFrame) * (1 - 1 / this.ratio));
   }
 

@@ -7,7 +7,7 @@ import { type Stretch, StretchMap } from './StretchMap';
 
 // How far planning reads around the ideal source frame, in grid steps.
 const LOOKBEHIND_STEPS = 1.5;
-const LOOKAHEAD_STEPS = 2.25;
+const LOOKAHEAD_STEPS = 2.75;
 
 /** Changes the duration of `source` but not its pitch, by splicing each stem along the beat grid. */
 export class TimeStretcher implements PcmSource {
@@ -15,28 +15,35 @@ export class TimeStretcher implements PcmSource {
   private readonly planners: StemRecord<SlicePlanner>;
 
   /**
-   * Output is read forward from `anchorFrame`, where it equals the source frame. `displacements` are those
+   * Output is read forward from `anchorFrame`, where it equals the source frame. `displacementFrames` are those
    * of the stretcher that this one continues.
    */
   constructor(
     private readonly source: PcmSource,
     stretch: Stretch,
     anchorFrame: number,
-    displacements?: StemRecord<number>,
+    displacementFrames?: StemRecord<number>,
   ) {
     this.map = new StretchMap(stretch, anchorFrame);
     this.planners = mapStems(
       stem =>
-        new SlicePlanner(source, stem, this.map, displacements?.[stem] ?? 0),
+        new SlicePlanner(
+          source,
+          stem,
+          this.map,
+          displacementFrames?.[stem] ?? 0,
+        ),
     );
   }
 
   /** Returns by how many frames each stem is ahead of the ideal source frame at `outputFrame`. */
-  getDisplacements(outputFrame: number): StemRecord<number> {
-    const idealOffset = this.map.getSourceFrame(outputFrame) - outputFrame;
+  getDisplacementFrames(outputFrame: number): StemRecord<number> {
+    const idealOffsetFrames =
+      this.map.getSourceFrame(outputFrame) - outputFrame;
     return mapStems(stem =>
       Math.round(
-        this.planners[stem].getSlice(outputFrame).offsetFrames - idealOffset,
+        this.planners[stem].getSlice(outputFrame).offsetFrames -
+          idealOffsetFrames,
       ),
     );
   }

@@ -28,7 +28,7 @@ interface QueueVoiceOptions {
   rate: number;
   stretch: Stretch | null;
   /** Those of the voice that this one continues. */
-  displacements?: StemRecord<number>;
+  displacementFrames?: StemRecord<number>;
 }
 
 /** Streams a source forward. With a stretch, the playback rate supplies only the rest of the deck's rate. */
@@ -45,10 +45,10 @@ export class QueueVoice extends Voice<QueueSource> {
     graph: AudioGraph,
     options: QueueVoiceOptions,
   ): QueueVoice | null {
-    const { source, sourceFrame, stretch, displacements } = options;
+    const { source, sourceFrame, stretch, displacementFrames } = options;
     const firstFrame = Math.floor(sourceFrame + FRAME_EPSILON);
     const stream = stretch
-      ? new TimeStretcher(source, stretch, firstFrame, displacements)
+      ? new TimeStretcher(source, stretch, firstFrame, displacementFrames)
       : source;
     return hasChunk(stream, firstFrame)
       ? new QueueVoice(graph, stream, firstFrame, options)
@@ -98,10 +98,10 @@ export class QueueVoice extends Voice<QueueSource> {
   }
 
   /** Returns undefined unless the voice is playing stretched audio at `frame`. */
-  getDisplacements(frame: number): StemRecord<number> | undefined {
+  getDisplacementFrames(frame: number): StemRecord<number> | undefined {
     if (!(this.stream instanceof TimeStretcher) || this.hasUnderrun(frame))
       return undefined;
-    return this.stream.getDisplacements(
+    return this.stream.getDisplacementFrames(
       this.firstStreamFrame + this.getConsumedFrames(frame),
     );
   }

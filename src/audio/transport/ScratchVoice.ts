@@ -15,7 +15,7 @@ import { Voice } from './Voice';
 const WINDOW_RADIUS_FRAMES = convertMsToFrames(2000);
 // Leaves 250 ms to build the next window at the highest rate.
 const RECENTER_DISTANCE_FRAMES = convertMsToFrames(1000);
-// A source falls silent at once at rate 0, so a gate closes shortly before that.
+// A source is silent immediately at rate 0, so a gate closes shortly before that.
 const GATE_TIME_CONSTANT_SEC = 0.001;
 const GATE_LEAD_FRAMES = convertMsToFrames(6);
 

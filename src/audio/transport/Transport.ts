@@ -48,7 +48,8 @@ export class Transport {
   private readonly cache: SegmentCache;
   private readonly voices: VoiceScheduler;
   private readonly stopTimer: () => void;
-  private throttleEndFrame = Infinity;
+  /** The context frame by which the voices must follow a throttled edit. */
+  private refreshDeadlineFrame = Infinity;
   private debounceEndFrame = Infinity;
   private isDisposed = false;
 
@@ -117,7 +118,7 @@ export class Transport {
   /** Like `insertSpan`, for a gesture: the audio joins the timeline shortly afterwards. */
   insertSpanThrottled(span: Span): void {
     this.timeline.insertSpan(span);
-    this.limitThrottle(span.startFrame + THROTTLE_FRAMES);
+    this.limitRefreshDeadline(span.startFrame + THROTTLE_FRAMES);
   }
 
   cancelSpansAfter(frame: number): void {
@@ -128,12 +129,12 @@ export class Transport {
 
   /** Replaces the spans after `frame` with `span`. The voices follow before any of them starts. */
   rescheduleSpan(frame: number, span: Span): void {
-    this.limitThrottle(frame + THROTTLE_FRAMES);
+    this.limitRefreshDeadline(frame + THROTTLE_FRAMES);
     for (const { startFrame } of [
       span,
       ...this.timeline.getSpansAfter(frame),
     ]) {
-      this.limitThrottle(startFrame - THROTTLE_FRAMES);
+      this.limitRefreshDeadline(startFrame - THROTTLE_FRAMES);
     }
     this.timeline.removeSpansAfter(frame);
     this.timeline.insertSpan(span);
@@ -141,7 +142,7 @@ export class Transport {
 
   /** Replaces the queued audio, after the wrapped source has changed. */
   refreshAudio(frame: number): void {
-    this.limitThrottle(frame + THROTTLE_FRAMES);
+    this.limitRefreshDeadline(frame + THROTTLE_FRAMES);
   }
 
   setRate(change: RateChange): void {
@@ -162,11 +163,11 @@ export class Transport {
     );
   }
 
-  /** The urgent part of `update`. */
+  /** The time-critical part of `update`. */
   startVoices(): void {
     const frame = getCommandFrame(this.backend);
-    if (frame >= Math.min(this.throttleEndFrame, this.debounceEndFrame)) {
-      this.throttleEndFrame = Infinity;
+    if (frame >= Math.min(this.refreshDeadlineFrame, this.debounceEndFrame)) {
+      this.refreshDeadlineFrame = Infinity;
       this.debounceEndFrame = Infinity;
       this.voices.invalidateFrom(frame);
     }
@@ -207,7 +208,7 @@ export class Transport {
     return this.timeline.getTrackFrame(this.backend.getCurrentFrame());
   }
 
-  private limitThrottle(frame: number): void {
-    this.throttleEndFrame = Math.min(this.throttleEndFrame, frame);
+  private limitRefreshDeadline(frame: number): void {
+    this.refreshDeadlineFrame = Math.min(this.refreshDeadlineFrame, frame);
   }
 }

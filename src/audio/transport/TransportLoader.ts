@@ -8,7 +8,7 @@ export type TrackError = 'manifestUnreadable' | 'segmentUnreadable';
 interface TransportListener {
   /** Called periodically while a transport is ready. */
   onTick(transport: Transport): void;
-  /** Called after the transport was unloaded, during loading or when playback reaches a bad segment. */
+  /** Called after the transport was unloaded, during loading or when playback reaches an unreadable segment. */
   onError(error: TrackError): void;
 }
 
@@ -42,7 +42,7 @@ export class TransportLoader {
       .readManifest(trackId)
       .catch(() => null);
     if (this.request !== request) return;
-    if (!manifest) return this.fail('manifestUnreadable');
+    if (!manifest) return this.reportError('manifestUnreadable');
 
     const transport = new Transport({
       ...this.access,
@@ -54,7 +54,8 @@ export class TransportLoader {
     this.transport = transport;
     await transport.waitUntilReady();
     if (this.request !== request) return;
-    if (transport.isAudioUnreadable()) return this.fail('segmentUnreadable');
+    if (transport.isAudioUnreadable())
+      return this.reportError('segmentUnreadable');
     this.isReady = true;
     request.onReady(transport, manifest);
   }
@@ -68,11 +69,11 @@ export class TransportLoader {
 
   private handleTick(): void {
     const transport = this.getReadyTransport();
-    if (transport?.isAudioUnreadable()) this.fail('segmentUnreadable');
+    if (transport?.isAudioUnreadable()) this.reportError('segmentUnreadable');
     else if (transport) this.listener.onTick(transport);
   }
 
-  private fail(error: TrackError): void {
+  private reportError(error: TrackError): void {
     this.unload();
     this.listener.onError(error);
   }

@@ -127,14 +127,16 @@ export class VoiceScheduler {
       return true;
     }
     const isHardStart = span.hasHardStart && frame === span.startFrame;
-    const displacements = isHardStart
+    const displacementFrames = isHardStart
       ? undefined
-      : this.getDisplacements(frame);
-    const voice = this.createVoice(frame, displacements);
+      : this.getDisplacementFrames(frame);
+    const voice = this.createVoice(frame, displacementFrames);
     if (!voice) return false;
 
     const fadeFrames =
-      displacements && !this.stretch ? STRETCH_EXIT_FADE_FRAMES : FADE_FRAMES;
+      displacementFrames && !this.stretch
+        ? STRETCH_EXIT_FADE_FRAMES
+        : FADE_FRAMES;
     voice.start(this.outputs, isHardStart ? 0 : fadeFrames);
     for (const change of this.timeline.rates.getChangesAfter(frame))
       voice.setRate(change);
@@ -143,16 +145,16 @@ export class VoiceScheduler {
     return true;
   }
 
-  private getDisplacements(frame: number): StemRecord<number> | undefined {
+  private getDisplacementFrames(frame: number): StemRecord<number> | undefined {
     const voice = this.voices.find(candidate => candidate.isSoundingAt(frame));
     return voice instanceof QueueVoice
-      ? voice.getDisplacements(frame)
+      ? voice.getDisplacementFrames(frame)
       : undefined;
   }
 
   private createVoice(
     startFrame: number,
-    displacements?: StemRecord<number>,
+    displacementFrames?: StemRecord<number>,
   ): QueueVoice | ScratchVoice | null {
     const { graph, timeline, source, stretch } = this;
     const span = timeline.getSpan(startFrame);
@@ -168,7 +170,7 @@ export class VoiceScheduler {
       ...start,
       source: loop ? new LoopedSource(source, loop) : source,
       stretch,
-      displacements,
+      displacementFrames,
     });
   }
 
