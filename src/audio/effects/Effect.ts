@@ -13,6 +13,8 @@ export interface BeatClock {
  */
 export interface Effect {
   readonly output: GraphNode;
+  /** Scales the input, which saves the effect a gain node. Defaults to 1. */
+  readonly sendGain?: number;
   readonly tailFrames?: number;
   /** Called when rendering starts, and when the clock changes during it. */
   followClock?(clock: BeatClock): void;

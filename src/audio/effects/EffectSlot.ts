@@ -39,12 +39,12 @@ export class EffectSlot {
     if (this.silenceFrame === null) this.effect.output.connect(this.output);
     this.silenceFrame = Infinity;
     this.update(clock);
-    this.send.setAudible(true);
+    this.send.setGain(this.effect.sendGain ?? 1);
   }
 
   release(): void {
     if (this.silenceFrame !== Infinity) return;
-    this.send.setAudible(false);
+    this.send.setGain(0);
     const tailFrames = RELEASE_FRAMES + (this.effect?.tailFrames ?? 0);
     this.silenceFrame = this.graph.getCurrentFrame() + tailFrames;
   }

@@ -1,17 +1,20 @@
 import type { AudioGraph } from '../AudioBackend';
+import { connectAll } from '../graph/connectAll';
 import type { GraphNode } from '../graph/nodes';
+import type { Effect } from './Effect';
 
 // Equal parts give full-depth notches, and this gain keeps the power of broadband audio.
 const BLEND_GAIN = Math.SQRT1_2;
 
-/** Returns the signal that, added to `dry`, gives equal parts of `dry` and the sum of `wetSignals`. */
+/** Returns the effect that leaves equal parts of the dry signal and the sum of `wetSignals`, which process `input`. */
 export function blendWithDry(
   graph: AudioGraph,
-  dry: GraphNode,
+  input: GraphNode,
   wetSignals: GraphNode[],
-): GraphNode {
-  const output = graph.createGain(BLEND_GAIN);
-  dry.connect(graph.createGain(1 - 1 / BLEND_GAIN)).connect(output);
-  for (const wet of wetSignals) wet.connect(output);
-  return output;
+): Effect {
+  const dryCorrection = input.connect(graph.createGain(1 - 1 / BLEND_GAIN));
+  return {
+    sendGain: BLEND_GAIN,
+    output: connectAll([dryCorrection, ...wetSignals], graph.createBus()),
+  };
 }

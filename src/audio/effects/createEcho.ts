@@ -1,8 +1,10 @@
 import type { AudioGraph } from '../AudioBackend';
+import { connectAll } from '../graph/connectAll';
 import type { GraphNode, GraphParam } from '../graph/nodes';
 import {
   convertFramesToDelayTime,
   convertFrameToTime,
+  getDelayCapacitySec,
   QUANTUM_FRAMES,
   SAMPLE_RATE,
 } from '../graph/time';
@@ -10,9 +12,6 @@ import type { BeatClock, Effect } from './Effect';
 
 const SPACING_BEATS = 0.75;
 const MAX_SPACING_FRAMES = SAMPLE_RATE;
-// A delay within a quantum of its capacity wraps around.
-const DELAY_CAPACITY_SEC =
-  (MAX_SPACING_FRAMES + 2 * QUANTUM_FRAMES) / SAMPLE_RATE;
 const REPEAT_COUNT = 6;
 const REPEAT_GAIN = 0.55;
 const FADE_FRAMES = 2 * QUANTUM_FRAMES;
@@ -38,19 +37,32 @@ function scheduleMute(
   );
 }
 
-/** Dotted-eighth repeats from delays in series, because a feedback cycle is silent on the phone. */
+/** Delays and attenuates the sum of `sources` by `spacingCount` repeats. */
+function addStage(
+  graph: AudioGraph,
+  sources: GraphNode[],
+  spacingCount: number,
+) {
+  const gain = REPEAT_GAIN ** spacingCount;
+  const delay = graph.createDelay(
+    getDelayCapacitySec(spacingCount * MAX_SPACING_FRAMES),
+  );
+  const output = graph.createGain(gain);
+  connectAll(sources, delay).connect(output);
+  return { spacingCount, gain, delay, output };
+}
+
+/**
+ * Dotted-eighth repeats from feed-forward delays, because a feedback cycle is silent on the phone. The stages
+ * give repeat 1, repeats 2 and 3, and repeats 4 to 6.
+ */
 export function createEcho(graph: AudioGraph, input: GraphNode): Effect {
   const inputGain = graph.createGain();
-  const output = graph.createBus();
-  const stages = Array.from({ length: REPEAT_COUNT }, () => ({
-    delay: graph.createDelay(DELAY_CAPACITY_SEC),
-    decay: graph.createGain(REPEAT_GAIN),
-  }));
-  let signal = input.connect(inputGain);
-  for (const { delay, decay } of stages) {
-    signal = signal.connect(delay).connect(decay);
-    signal.connect(output);
-  }
+  input.connect(inputGain);
+  const first = addStage(graph, [inputGain], 1);
+  const second = addStage(graph, [inputGain, first.output], 2);
+  const third = addStage(graph, [first.output, second.output], 3);
+  const stages = [first, second, third];
   /** Null while the delays are empty. */
   let spacingFrames: number | null = null;
   let unmutedFrame = 0;
@@ -60,14 +72,17 @@ export function createEcho(graph: AudioGraph, input: GraphNode): Effect {
     const muteFrame =
       Math.max(graph.getCurrentFrame(), unmutedFrame) + FADE_FRAMES;
     scheduleMute(inputGain.gain, 1, muteFrame);
-    for (const { decay } of stages)
-      scheduleMute(decay.gain, REPEAT_GAIN, muteFrame);
+    for (const { output, gain } of stages)
+      scheduleMute(output.gain, gain, muteFrame);
     unmutedFrame = muteFrame + FADE_FRAMES;
     return muteFrame;
   }
 
   return {
-    output,
+    output: connectAll(
+      stages.map(stage => stage.output),
+      graph.createBus(),
+    ),
     tailFrames: REPEAT_COUNT * MAX_SPACING_FRAMES,
     followClock(clock) {
       const frameCount = computeSpacingFrames(clock);
@@ -75,9 +90,9 @@ export function createEcho(graph: AudioGraph, input: GraphNode): Effect {
       // `delayTime` is read on the first frame of a quantum, so its event must come just before.
       const time =
         spacingFrames === null ? 0 : convertFrameToTime(muteDelays() - 1);
-      for (const { delay } of stages) {
+      for (const { delay, spacingCount } of stages) {
         delay.delayTime.setValueAtTime(
-          convertFramesToDelayTime(frameCount),
+          convertFramesToDelayTime(spacingCount * frameCount),
           time,
         );
       }

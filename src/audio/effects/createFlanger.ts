@@ -13,10 +13,18 @@ const DELAY_CAPACITY_SEC = 0.02;
 
 const WINDOW_QUANTA = 8;
 const WINDOW_FRAMES = WINDOW_QUANTA * QUANTUM_FRAMES;
-// Quarters of a window: muted, rising, open, falling. Two windows half a length apart sum to 1.
-const WINDOW_GAINS = Float32Array.of(0, 0, 1, 1);
+// One gain per frame, because the phone copies a table faster than it interpolates one.
+const WINDOW_GAINS = Float32Array.from({ length: WINDOW_FRAMES }, (_, frame) =>
+  computeWindowGain(frame / WINDOW_FRAMES),
+);
 // The table has a whole number of windows, so it drifts from the beat by up to 11 ms per repeat.
 const SWEEPS_PER_TABLE = 4;
+
+/** The quarters of a window are muted, rising, open and falling. Two windows half a length apart sum to 1. */
+function computeWindowGain(phase: number): number {
+  const elapsedQuarters = 4 * phase;
+  return Math.max(0, Math.min(elapsedQuarters - 1, 1, 4 - elapsedQuarters));
+}
 
 /** Returns one `delayTime` per quantum from `startFrame` on, constant within each window. */
 function createDelayTable(clock: BeatClock, startFrame: number): Float32Array {
@@ -60,11 +68,7 @@ function createSteppedDelay(
       );
       const frame = windowIndex * WINDOW_FRAMES + windowOffsetFrames;
       delayLoop.start(createDelayTable(clock, frame), QUANTUM_FRAMES, frame);
-      windowLoop.start(
-        WINDOW_GAINS,
-        WINDOW_FRAMES / WINDOW_GAINS.length,
-        frame,
-      );
+      windowLoop.start(WINDOW_GAINS, 1, frame);
     },
     stop() {
       delayLoop.stop();
@@ -80,7 +84,7 @@ export function createFlanger(graph: AudioGraph, input: GraphNode): Effect {
   );
   const delayedSignals = delays.map(delay => delay.output);
   return {
-    output: blendWithDry(graph, input, delayedSignals),
+    ...blendWithDry(graph, input, delayedSignals),
     followClock: clock => delays.forEach(delay => delay.followClock(clock)),
     stop: () => delays.forEach(delay => delay.stop()),
   };

@@ -29,5 +29,5 @@ export function createPhaser(graph: AudioGraph, input: GraphNode): Effect {
       smoothingHz: SMOOTHING_HZ,
     },
   );
-  return { output: blendWithDry(graph, input, [shifted]), ...lfo };
+  return { ...blendWithDry(graph, input, [shifted]), ...lfo };
 }

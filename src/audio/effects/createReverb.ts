@@ -1,9 +1,10 @@
 import type { AudioGraph } from '../AudioBackend';
+import { connectAll } from '../graph/connectAll';
 import { BUTTERWORTH_Q_DB, convertDbToGain } from '../graph/decibels';
 import type { GraphNode } from '../graph/nodes';
 import {
   convertFramesToDelayTime,
-  QUANTUM_FRAMES,
+  getDelayCapacitySec,
   SAMPLE_RATE,
 } from '../graph/time';
 import type { Effect } from './Effect';
@@ -28,20 +29,13 @@ function computeDecayGain(delayFrames: number): number {
   return convertDbToGain((-DECAY_DB_PER_SEC * delayFrames) / SAMPLE_RATE);
 }
 
-function connectAll(sources: GraphNode[], destination: GraphNode): GraphNode {
-  for (const source of sources) source.connect(destination);
-  return destination;
-}
-
 /** Delays the second signal, and returns its sum with and its difference from the first. */
 function addStage(
   graph: AudioGraph,
   [first, second]: SignalPair,
   delayFrames: number,
 ): SignalPair {
-  const delay = graph.createDelay(
-    (delayFrames + 2 * QUANTUM_FRAMES) / SAMPLE_RATE,
-  );
+  const delay = graph.createDelay(getDelayCapacitySec(delayFrames));
   delay.delayTime.value = convertFramesToDelayTime(delayFrames);
   connectAll(second, delay);
   const direct = connectAll(first, graph.createBus());
@@ -71,12 +65,12 @@ export function createReverb(graph: AudioGraph, input: GraphNode): Effect {
     latticeGain *= Math.hypot(1, computeDecayGain(delayFrames));
     tailFrames += delayFrames;
   }
-  // A hard pan adds both channels, which doubles the gain.
-  const output = graph.createGain(WET_GAIN / (2 * latticeGain));
   const [left, right] = signals.map(nodes =>
     connectAll(nodes, graph.createBus()),
   );
+  const output = graph.createBus();
   left.connect(graph.createPanner(-1)).connect(output);
   right.connect(graph.createPanner(1)).connect(output);
-  return { output, tailFrames };
+  // A hard pan adds both channels, which doubles the gain.
+  return { output, sendGain: WET_GAIN / (2 * latticeGain), tailFrames };
 }

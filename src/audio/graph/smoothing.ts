@@ -13,7 +13,7 @@ export function smoothParam(
   frame: number,
   timeConstantSec = CONTROL_TIME_CONSTANT_SEC,
 ): void {
-  // Half a frame late, so that the cancellation spares a ramp that is held at `frame`.
+  // Half a frame late, so that the cancellation excludes a ramp that is held at `frame`.
   const time = convertFrameToTime(frame + 0.5);
   param.cancelScheduledValues(time);
   param.setTargetAtTime(value, time, timeConstantSec);

@@ -17,6 +17,11 @@ export function convertFramesToDelayTime(frameCount: number): number {
   return (Math.round(frameCount) + DELAY_BIAS_FRAMES) / SAMPLE_RATE;
 }
 
+/** Returns the capacity for delays up to `frameCount`. On the phone, one within a quantum of the capacity wraps around. */
+export function getDelayCapacitySec(frameCount: number): number {
+  return (frameCount + 2 * QUANTUM_FRAMES) / SAMPLE_RATE;
+}
+
 export function convertMsToFrames(durationMs: number): number {
   return durationMs * FRAMES_PER_MS;
 }
