@@ -3,7 +3,7 @@ import type { AudioBackend } from '../../../src/audio/AudioBackend';
 import type { Deck } from '../../../src/audio/deck/Deck';
 import type { StereoPcm } from '../../../src/audio/graph/nodes';
 import { SAMPLE_RATE } from '../../../src/audio/graph/time';
-import { HEADROOM_GAIN } from '../../../src/audio/mixer/Mixer';
+import { HEADROOM_GAIN } from '../../../src/audio/mixer/SoftClipper';
 import type { DeckId } from '../../../src/models/deck';
 import { FakeFileStore } from '../../fakes/FakeFileStore';
 import { FakeKeyValueStore } from '../../fakes/FakeKeyValueStore';

@@ -33,13 +33,13 @@ function expectFramesNear(frames, expectedFrames, toleranceFrames) {
   expect(snappedFrames).toEqual(expectedFrames);
 }
 
-/** Returns the middle frame of each span in which a tone of amplitude 0.25 is 20 dB down. */
+/** Returns the middle frame of each span in which a tone of amplitude 0.4 is 20 dB down. */
 function findNotches(samples) {
   const isNotched = Float32Array.from(
     { length: samples.length / 132 },
     (_, index) =>
       Number(
-        measurePeak(samples.subarray(132 * index, 132 * (index + 1))) < 0.025,
+        measurePeak(samples.subarray(132 * index, 132 * (index + 1))) < 0.04,
       ),
   );
   return findOnsets(isNotched, 0.5).map(
@@ -58,7 +58,9 @@ describe('echo', () => {
     expect(findOnsets(output, 0.001)).toEqual([
       0, 15_000, 30_000, 45_000, 60_000, 75_000, 90_000,
     ]);
-    expect(output[30_000] / output[15_000]).toBeCloseTo(0.55, 4);
+    for (let frame = 15_000; frame <= 90_000; frame += 15_000) {
+      expect(output[frame] / output[frame - 15_000]).toBeCloseTo(0.55, 4);
+    }
   });
 
   it.each([
@@ -150,11 +152,11 @@ describe('gate', () => {
     const [output] = await host.render(48_000);
 
     expectFramesNear(
-      findOnsets(output, 0.25),
+      findOnsets(output, 0.4),
       [0, 1000, 11_000, 21_000, 31_000, 41_000],
       TOLERANCE_FRAMES,
     );
-    expect(output[15_500]).toBeCloseTo(0.5, 3);
+    expect(output[15_500]).toBeCloseTo(0.8, 3);
     expect(measurePeak(output.subarray(16_500, 20_900))).toBeLessThan(0.001);
   });
 
@@ -171,7 +173,7 @@ describe('gate', () => {
     const [output] = await host.render(19_200);
 
     expectFramesNear(
-      findOnsets(output, 0.25),
+      findOnsets(output, 0.4),
       [13_000 - 9600, 25_000 - 9600],
       TOLERANCE_FRAMES,
     );
@@ -188,11 +190,7 @@ describe('gate', () => {
     const expectedFrames = [21, 21.5, 22].map(
       beatIndex => 1000 + beatIndex * 22_857.14 - 480_000,
     );
-    expectFramesNear(
-      findOnsets(output, 0.25),
-      expectedFrames,
-      TOLERANCE_FRAMES,
-    );
+    expectFramesNear(findOnsets(output, 0.4), expectedFrames, TOLERANCE_FRAMES);
   });
 });
 
@@ -229,7 +227,7 @@ describe('bitcrush', () => {
 
     const stepCounts = Array.from(
       output.subarray(0, 4),
-      sample => (sample / 0.5) * 16,
+      sample => (sample / 0.8) * 16,
     );
     expect(stepCounts).toEqual(
       [0, 1, 5, -8].map(stepCount => expect.closeTo(stepCount, 3)),

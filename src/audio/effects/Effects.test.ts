@@ -12,7 +12,7 @@ const TONE_STEP = (0.1 * 2 * Math.PI * 300) / 48_000;
 /** Plays 300 Hz with an output amplitude of 0.1: deck A on the left and deck B on the right. */
 function playTone() {
   const setup = createTestMixer();
-  const [tone, silence] = [createSine(300, 0.2, 160), new Float32Array(160)];
+  const [tone, silence] = [createSine(300, 0.125, 160), new Float32Array(160)];
   setup.playLoop(setup.channelA.stemInputs.vocal, tone, silence);
   setup.playLoop(setup.channelB.stemInputs.vocal, silence, tone);
 

@@ -22,7 +22,7 @@ function playStems() {
   for (const stem of STEM_NAMES) {
     setup.playLoop(
       setup.channelA.stemInputs[stem],
-      createSine(STEM_FREQUENCIES_HZ[stem], 0.2, 480),
+      createSine(STEM_FREQUENCIES_HZ[stem], 0.125, 480),
     );
   }
   async function measureStemGains() {
@@ -41,7 +41,7 @@ function playTone(frequencyHz) {
   const setup = createTestMixer();
   setup.playLoop(
     setup.channelA.stemInputs.vocal,
-    createSine(frequencyHz, 0.2, 48_000),
+    createSine(frequencyHz, 0.125, 48_000),
   );
   async function measureGainDb() {
     const [output] = await setup.renderSettled();
@@ -130,8 +130,8 @@ describe('stems', () => {
 
     const [output] = await host.render(12_800);
 
-    expect(output[6399]).toBeCloseTo(0.5, 4);
-    expect(output.at(-1)).toBeCloseTo(0.5 * 0.75, 4);
+    expect(output[6399]).toBeCloseTo(0.8, 4);
+    expect(output.at(-1)).toBeCloseTo(0.8 * 0.75, 4);
     expect(channelA.getStemGain('vocal')).toBe(0.75);
   });
 
@@ -141,7 +141,7 @@ describe('stems', () => {
     await host.advance(128);
     channelA.setStemGain('vocal', 0);
     const [output] = await host.render(512);
-    expect(output[480]).toBeLessThan(0.05 * 0.5);
+    expect(output[480]).toBeLessThan(0.05 * 0.8);
   });
 
   it('ends on the last of 100 fader moves made within one quantum', async () => {
@@ -160,7 +160,7 @@ describe('stems', () => {
       await host.advance(256);
     }
     playLoop(channelA.stemInputs.vocal, Float32Array.of(1, 1));
-    expect((await renderSettled())[0][0]).toBeCloseTo(0.5 * 0.2, 5);
+    expect((await renderSettled())[0][0]).toBeCloseTo(0.8 * 0.2, 5);
   });
 
   it('refuses NaN and keeps the previous gain', () => {

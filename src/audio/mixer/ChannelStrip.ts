@@ -45,14 +45,15 @@ export class ChannelStrip {
   readonly store = createStore<ChannelState>(() => INITIAL_CHANNEL_STATE);
   readonly stemInputs: StemRecord<GraphNode>;
   readonly output: GraphNode;
+  /** The same signal, for the headphones. */
+  readonly cueOutput: GraphNode;
   private readonly stems: StemRecord<StemPath>;
   private readonly loudness: SmoothedGain;
   private readonly equalizer: Equalizer;
   private readonly filter: BipolarFilter;
-  private readonly cueSend: SmoothedGain;
   private readonly meter: LevelMeter;
 
-  constructor(backend: AudioBackend, cueBus: GraphNode) {
+  constructor(backend: AudioBackend) {
     this.loudness = new SmoothedGain(backend, 1);
     this.stems = mapStems(() => createStemPath(backend, this.loudness.node));
     this.stemInputs = mapStems(stem => this.stems[stem].fader.node);
@@ -60,8 +61,7 @@ export class ChannelStrip {
     this.filter = new BipolarFilter(backend, this.equalizer.output);
     this.meter = new LevelMeter(backend);
     this.output = this.filter.output.connect(this.meter.node);
-    this.cueSend = new SmoothedGain(backend, 0);
-    this.filter.output.connect(this.cueSend.node).connect(cueBus);
+    this.cueOutput = this.filter.output;
   }
 
   /** Returns the fader's gain that is sounding now. */
@@ -148,7 +148,7 @@ export class ChannelStrip {
   }
 
   toggleCue(): void {
-    this.applyChange({ isCued: !this.store.getState().isCued });
+    this.store.setState(({ isCued }) => ({ isCued: !isCued }));
   }
 
   private applyChange(change: Partial<ChannelState>): void {
@@ -159,7 +159,6 @@ export class ChannelStrip {
     this.equalizer.setGains(band =>
       state.eqKills[band] ? 0 : convertDbToGain(state.eqGainsDb[band]),
     );
-    this.cueSend.setAudible(state.isCued);
     this.store.setState(state);
   }
 }

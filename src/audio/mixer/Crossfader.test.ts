@@ -5,9 +5,12 @@ import { measureMaxStep } from '../../../dev/native-audio-host/signals';
 /** Plays constants for which the left output is half of deck A's gain, and the right half of deck B's. */
 async function playBothDecks(position) {
   const setup = createTestMixer();
-  const [one, zero] = [Float32Array.of(1, 1), new Float32Array(2)];
-  setup.playLoop(setup.channelA.stemInputs.vocal, one, zero);
-  setup.playLoop(setup.channelB.stemInputs.vocal, zero, one);
+  const [constant, silence] = [
+    Float32Array.of(0.625, 0.625),
+    new Float32Array(2),
+  ];
+  setup.playLoop(setup.channelA.stemInputs.vocal, constant, silence);
+  setup.playLoop(setup.channelB.stemInputs.vocal, silence, constant);
   const { crossfader } = setup.mixer;
   crossfader.setPosition(position);
   await setup.host.advance(48_000);

@@ -8,7 +8,7 @@ import {
 } from '../../../dev/native-audio-host/signals';
 
 describe('master', () => {
-  it('passes a deck in stereo at half amplitude, without delay', async () => {
+  it('passes a full-scale deck in stereo at a gain of 0.8, without delay', async () => {
     const { host, channelA, playLoop } = createTestMixer();
     playLoop(
       channelA.stemInputs.drums,
@@ -18,23 +18,23 @@ describe('master', () => {
 
     const [left, right] = await host.render(6400);
 
-    expect(measureMaxError(left, createSine(100, 0.5, 6400))).toBeLessThan(
+    expect(measureMaxError(left, createSine(100, 0.8, 6400))).toBeLessThan(
       1e-6,
     );
-    expect(measureMaxError(right, createSine(5000, 0.5, 6400))).toBeLessThan(
+    expect(measureMaxError(right, createSine(5000, 0.8, 6400))).toBeLessThan(
       1e-6,
     );
   });
 
   it.each([
     [0, 0],
-    [0.35, 0.125],
-    [1, 1.02],
+    [0.35, 0.2],
+    [1, 1.633],
   ])('at volume %f has a gain of %f', async (volume, expectedGain) => {
     const { mixer, channelA, playLoop, renderSettled } = createTestMixer();
-    playLoop(channelA.stemInputs.drums, createSine(100, 0.5, 480));
+    playLoop(channelA.stemInputs.drums, createSine(100, 0.4, 480));
     mixer.setMasterVolume(volume);
-    expect(measurePeak((await renderSettled())[0]) / 0.5).toBeCloseTo(
+    expect(measurePeak((await renderSettled())[0]) / 0.4).toBeCloseTo(
       expectedGain,
       2,
     );
@@ -42,7 +42,7 @@ describe('master', () => {
 
   it('saturates an overload below full scale, where the destination would rescale it', async () => {
     const { channelA, playLoop, renderSettled } = createTestMixer();
-    playLoop(channelA.stemInputs.bass, createSine(100, 16, 480));
+    playLoop(channelA.stemInputs.bass, createSine(100, 10, 480));
 
     const [output] = await renderSettled();
 
@@ -95,7 +95,7 @@ describe('meters', () => {
       createTestMixer();
     const source = playLoop(
       channelA.stemInputs.bass,
-      createSine(100, 2 * HALF_SCALE_AMPLITUDE, 480),
+      createSine(100, HALF_SCALE_AMPLITUDE / 0.8, 480),
     );
     await renderSettled();
     expect(mixer.getMasterLevel()).toBeCloseTo(0.5, 2);
@@ -112,9 +112,9 @@ describe('cue and preview buses', () => {
   function playAllBuses(cueAmplitude) {
     const setup = createTestMixer();
     const { mixer, channelA, channelB, playLoop } = setup;
-    playLoop(channelA.stemInputs.vocal, createSine(500, 0.4, 480));
+    playLoop(channelA.stemInputs.vocal, createSine(500, 0.25, 480));
     playLoop(channelB.stemInputs.vocal, createSine(1000, cueAmplitude, 480));
-    playLoop(mixer.previewInput, createSine(2000, 0.4, 480));
+    playLoop(mixer.previewInput, createSine(2000, 0.25, 480));
     mixer.crossfader.setPosition(-1);
     channelB.toggleCue();
     return setup;
@@ -127,7 +127,7 @@ describe('cue and preview buses', () => {
   }
 
   it('plays the master and the preview on both sides while split cue is off', async () => {
-    const { renderSettled } = playAllBuses(0.4);
+    const { renderSettled } = playAllBuses(0.25);
     expect((await renderSettled()).map(measureTones)).toEqual([
       [0.2, 0, 0.2],
       [0.2, 0, 0.2],
@@ -135,12 +135,44 @@ describe('cue and preview buses', () => {
   });
 
   it('splits into the master on the left, and the cued deck and the preview on the right', async () => {
-    const { mixer, renderSettled } = playAllBuses(0.4);
+    const { mixer, renderSettled } = playAllBuses(0.25);
     mixer.setSplitCue(true);
     expect((await renderSettled()).map(measureTones)).toEqual([
       [0.2, 0, 0],
       [0, 0.2, 0.2],
     ]);
+  });
+
+  it('applies the master volume to the preview', async () => {
+    const { mixer, renderSettled } = playAllBuses(0.25);
+    mixer.setMasterVolume(0.35);
+    expect(measureTones((await renderSettled())[0])).toEqual([0.05, 0, 0.05]);
+  });
+
+  it('keeps the level of the headphones when the master volume is 0', async () => {
+    const { mixer, renderSettled } = playAllBuses(0.25);
+    mixer.setSplitCue(true);
+    mixer.setMasterVolume(0);
+    expect((await renderSettled()).map(measureTones)).toEqual([
+      [0, 0, 0],
+      [0, 0.2, 0.2],
+    ]);
+  });
+
+  it('applies the last of 101 cue toggles that were made while split cue was off', async () => {
+    const { host, mixer, channelB, renderSettled } = playAllBuses(0.25);
+    for (let toggleIndex = 0; toggleIndex < 101; toggleIndex++) {
+      channelB.toggleCue();
+      host.renderStalled(128);
+    }
+    mixer.setSplitCue(true);
+    expect(measureTones((await renderSettled())[1])).toEqual([0, 0, 0.2]);
+  });
+
+  it('saturates an overloaded preview below full scale', async () => {
+    const { mixer, playLoop, renderSettled } = createTestMixer();
+    playLoop(mixer.previewInput, createSine(100, 10, 480));
+    expect(measurePeak((await renderSettled())[0])).toBeCloseTo(0.98, 3);
   });
 
   it('leaves the master unaltered when the cued deck overloads', async () => {

@@ -3,16 +3,13 @@ import { DECK_IDS, type DeckId } from '../../models/deck';
 import type { AudioBackend } from '../AudioBackend';
 import { Effects } from '../effects/Effects';
 import type { GraphNode } from '../graph/nodes';
-import { SmoothedGain } from '../graph/SmoothedGain';
-import { addSoftClipper } from './addSoftClipper';
 import { ChannelStrip } from './ChannelStrip';
 import { clampControl } from './clampControl';
 import { Crossfader } from './Crossfader';
 import { LevelMeter } from './LevelMeter';
 import { OutputRouter } from './OutputRouter';
+import { HEADROOM_GAIN, SoftClipper } from './SoftClipper';
 
-/** The gain from any input to the output with every control at its default: room for two decks. */
-export const HEADROOM_GAIN = 0.5;
 export const DEFAULT_MASTER_VOLUME = 0.7;
 
 interface MixerState {
@@ -41,37 +38,36 @@ export class Mixer {
   readonly masterOutput: GraphNode;
   /** For players that are heard but never recorded. */
   readonly previewInput: GraphNode;
-  private readonly masterGain: SmoothedGain;
+  private readonly masterClipper: SoftClipper;
   private readonly masterMeter: LevelMeter;
   private readonly router: OutputRouter;
 
   constructor(backend: AudioBackend) {
-    this.masterGain = new SmoothedGain(backend, HEADROOM_GAIN);
+    this.masterClipper = new SoftClipper(backend);
     this.masterMeter = new LevelMeter(backend);
-    this.masterInput = this.masterGain.node;
-    this.masterOutput = addSoftClipper(backend, this.masterInput)
+    this.masterInput = this.masterClipper.input;
+    this.masterOutput = this.masterClipper.output
       .connect(this.masterMeter.node)
       .connect(backend.createBus());
-
-    const cueBus = backend.createGain(HEADROOM_GAIN);
-    this.previewInput = backend.createGain(HEADROOM_GAIN);
+    this.previewInput = backend.createGain();
     backend.keepAlive(this.previewInput);
+
+    this.channels = {
+      A: new ChannelStrip(backend),
+      B: new ChannelStrip(backend),
+    };
     this.router = new OutputRouter(backend, {
       master: this.masterOutput,
       preview: this.previewInput,
-      cue: cueBus,
+      cues: { A: this.channels.A.cueOutput, B: this.channels.B.cueOutput },
     });
-
-    this.channels = {
-      A: new ChannelStrip(backend, cueBus),
-      B: new ChannelStrip(backend, cueBus),
-    };
     this.crossfader = new Crossfader(backend);
     this.effects = new Effects(backend, this.masterInput);
     for (const deckId of DECK_IDS) {
       this.channels[deckId].output
         .connect(this.crossfader.getNode(deckId))
         .connect(this.effects.getInput(deckId));
+      this.channels[deckId].store.subscribe(() => this.updateRouting());
     }
   }
 
@@ -82,17 +78,26 @@ export class Mixer {
 
   setMasterVolume(volume: number): void {
     const masterVolume = clampControl('volume', volume, 0, 1);
-    this.masterGain.setGain(computeMasterGain(masterVolume));
+    const gain = computeMasterGain(masterVolume);
+    this.masterClipper.setGain(gain);
+    this.router.setPreviewGain(gain);
     this.store.setState({ masterVolume });
   }
 
   setSplitCue(isSplitCueOn: boolean): void {
-    this.router.setSplit(isSplitCueOn);
     this.store.setState({ isSplitCueOn });
+    this.updateRouting();
   }
 
   dispose(): void {
     this.effects.dispose();
     this.router.disconnect();
+  }
+
+  private updateRouting(): void {
+    this.router.setRouting(
+      this.store.getState().isSplitCueOn,
+      deckId => this.channels[deckId].store.getState().isCued,
+    );
   }
 }

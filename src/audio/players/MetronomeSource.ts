@@ -14,7 +14,7 @@ import {
 import type { FrameRange, PcmSource } from '../streaming/PcmSource';
 
 const CLICK_FRAMES = convertMsToFrames(30);
-const CLICK_AMPLITUDE = 0.7;
+const CLICK_AMPLITUDE = 0.5;
 const DOWNBEAT_FREQUENCY_HZ = 2000;
 const BEAT_FREQUENCY_HZ = 1500;
 

@@ -94,7 +94,7 @@ describe('metronome', () => {
     expect(findFirstSound(left)).toBe(LEAD_FRAMES + (610 - 400) * 48 + 1);
   });
 
-  it('falls silent when turned off', async () => {
+  it('is silent when turned off', async () => {
     const { harness, player } = await playMetronome();
     await harness.render(0.4);
 

@@ -25,7 +25,7 @@ export class RecordingPlayer {
   }));
   private playback: Playback | null = null;
   private frameCount = 0;
-  private pausedPosition = 0;
+  private pausedFileFrame = 0;
 
   constructor(
     private readonly dependencies: StreamDependencies,
@@ -40,7 +40,7 @@ export class RecordingPlayer {
 
   getPositionMs(): number {
     return convertFramesToMs(
-      this.playback?.stream.getPosition() ?? this.pausedPosition,
+      this.playback?.stream.getFileFrame() ?? this.pausedFileFrame,
     );
   }
 
@@ -48,7 +48,7 @@ export class RecordingPlayer {
   play(recording: Recording): void {
     this.endPlayback();
     if (recording.id !== this.store.getState().recordingId)
-      this.pausedPosition = 0;
+      this.pausedFileFrame = 0;
     this.frameCount = countWavFrames(recording.byteCount);
     this.beginPlayback(recording.id);
   }
@@ -62,11 +62,11 @@ export class RecordingPlayer {
   seek(positionMs: number): void {
     const { recordingId, status } = this.store.getState();
     if (recordingId === null) return;
-    const position = Math.round(convertMsToFrames(positionMs));
+    const fileFrame = Math.round(convertMsToFrames(positionMs));
     this.endPlayback();
-    this.pausedPosition = clampControl(
-      'position',
-      position,
+    this.pausedFileFrame = clampControl(
+      'fileFrame',
+      fileFrame,
       0,
       this.frameCount,
     );
@@ -75,7 +75,7 @@ export class RecordingPlayer {
 
   stop(): void {
     this.endPlayback();
-    this.pausedPosition = 0;
+    this.pausedFileFrame = 0;
     this.store.setState({ recordingId: null, status: 'idle' });
   }
 
@@ -85,7 +85,7 @@ export class RecordingPlayer {
     const stream = new RecordingStream(
       this.dependencies,
       path,
-      this.pausedPosition,
+      this.pausedFileFrame,
       this.frameCount,
     );
     this.playback = {
@@ -114,7 +114,7 @@ export class RecordingPlayer {
     if (!this.playback) return;
     const { stream, stopTimer } = this.playback;
     this.playback = null;
-    this.pausedPosition = stream.getPosition();
+    this.pausedFileFrame = stream.getFileFrame();
     stream.stop();
     stopTimer();
   }

@@ -7,7 +7,8 @@ import {
   convertMsToFrames,
   SAMPLE_RATE,
 } from '../graph/time';
-import { HEADROOM_GAIN } from '../mixer/Mixer';
+import { HEADROOM_GAIN } from '../mixer/SoftClipper';
+import { getStereoPcm } from '../streaming/PcmSource';
 import { decodeWavFrames, WAV_FRAME_BYTES, WAV_HEADER_BYTES } from './wav';
 
 const CHUNK_FRAMES = SAMPLE_RATE / 2;
@@ -22,12 +23,12 @@ export interface StreamDependencies {
   output: GraphNode;
 }
 
-/** Plays a range of a WAV file once, holding only a few seconds of it. Positions are frames of the file. */
+/** Plays a range of a WAV file once, holding only a few seconds of it. */
 export class RecordingStream {
   private readonly source: QueueSource;
   private readonly fader: SmoothedGain;
   private chunk: PcmBuffer | null = null;
-  private queuedPosition: number;
+  private queuedFileFrame: number;
   /** The context frame at which the queue runs empty, or null before the first chunk. */
   private queueEndFrame: number | null = null;
   private isReading = false;
@@ -36,22 +37,22 @@ export class RecordingStream {
   constructor(
     private readonly dependencies: StreamDependencies,
     private readonly path: string,
-    startPosition: number,
-    private readonly endPosition: number,
+    startFileFrame: number,
+    private readonly endFileFrame: number,
   ) {
     const { backend, output } = dependencies;
     this.source = backend.createQueueSource();
     this.fader = new SmoothedGain(backend, 0);
     this.source.connect(this.fader.node).connect(output);
-    this.queuedPosition = startPosition;
+    this.queuedFileFrame = startFileFrame;
   }
 
-  getPosition(): number {
-    return this.queuedPosition - this.countQueuedFrames();
+  getFileFrame(): number {
+    return this.queuedFileFrame - this.countQueuedFrames();
   }
 
   hasEnded(): boolean {
-    return this.getPosition() >= this.endPosition;
+    return this.getFileFrame() >= this.endFileFrame;
   }
 
   /** Reads ahead, and starts playing with the first chunk. Rejects if the file is missing or short. */
@@ -59,7 +60,7 @@ export class RecordingStream {
     if (this.isReading) return;
     this.isReading = true;
     while (
-      this.queuedPosition < this.endPosition &&
+      this.queuedFileFrame < this.endFileFrame &&
       this.countQueuedFrames() < LOOKAHEAD_FRAMES
     ) {
       const chunk = await this.readChunk();
@@ -89,9 +90,10 @@ export class RecordingStream {
     const { backend, fileStore } = this.dependencies;
     const frameCount = Math.min(
       CHUNK_FRAMES,
-      this.endPosition - this.queuedPosition,
+      this.endFileFrame - this.queuedFileFrame,
     );
-    const byteOffset = WAV_HEADER_BYTES + this.queuedPosition * WAV_FRAME_BYTES;
+    const byteOffset =
+      WAV_HEADER_BYTES + this.queuedFileFrame * WAV_FRAME_BYTES;
     const byteCount = frameCount * WAV_FRAME_BYTES;
     const bytes = await fileStore.readByteRange(
       this.path,
@@ -107,7 +109,7 @@ export class RecordingStream {
     if (this.chunk?.length !== frameCount)
       this.chunk = backend.createBuffer(2, frameCount);
     const { chunk } = this;
-    decodeWavFrames(bytes, [chunk.getChannelData(0), chunk.getChannelData(1)]);
+    decodeWavFrames(bytes, getStereoPcm(chunk));
     return chunk;
   }
 
@@ -120,6 +122,6 @@ export class RecordingStream {
     const frame = this.dependencies.backend.getCurrentFrame();
     this.queueEndFrame =
       Math.max(frame, this.queueEndFrame ?? 0) + chunk.length;
-    this.queuedPosition += chunk.length;
+    this.queuedFileFrame += chunk.length;
   }
 }

@@ -27,7 +27,7 @@ describe('Sampler', () => {
     expect(findOnsets(output, 0.001)[0]).toBeLessThan(48);
   });
 
-  it('lets a hit ring under the next one', async () => {
+  it('sums overlapping hits', async () => {
     const { host, backend, sampler } = await createSampler();
     const bell = (await backend.decodeSample('bell')).getChannelData(0);
     sampler.playSample('bell');
@@ -37,7 +37,7 @@ describe('Sampler', () => {
     const [output] = await host.render(6400);
 
     const expected = output.map(
-      (_, frame) => 0.5 * (bell[frame] + bell[frame + 1280]),
+      (_, frame) => 0.8 * (bell[frame] + bell[frame + 1280]),
     );
     expect(measureMaxError(output, expected)).toBeLessThan(1e-6);
   });
