@@ -33,6 +33,8 @@ export async function encodeSegments(
     'ffmpeg',
     [
       FFMPEG_BASE_ARGUMENTS,
+      // Otherwise ffmpeg 5 exits with code 0 after a full disk has truncated an output.
+      '-xerror',
       ['-f', 'f32le', '-ar', `${SAMPLE_RATE}`, '-ac', '2'],
       ['-i', formatFfmpegPath(inputPath)],
       ['-filter_complex', getFilterGraph(outputPaths.length)],
