@@ -8,8 +8,11 @@ import type { AppContext, Services } from './context.js';
 import { openDatabase } from './db/database.js';
 import type { ApiRouter } from './http/ApiRouter.js';
 import { JobScheduler } from './jobs/JobScheduler.js';
-import { removeOrphanedFiles } from './tracks/deletion.js';
 import { MediaStore } from './tracks/MediaStore.js';
+import {
+  assertDatabaseMatchesMedia,
+  removeOrphanedFiles,
+} from './tracks/orphanedFiles.js';
 
 /** Long enough for the largest upload at 2.5 Mbit/s. */
 const REQUEST_TIMEOUT_MS = 60 * 60_000;
@@ -48,6 +51,7 @@ export async function startServer(
   beforeListen?: (router: ApiRouter, context: AppContext) => Promise<void>,
 ): Promise<RunningServer> {
   const context = createContext(config, services);
+  assertDatabaseMatchesMedia(context);
   await seedCatalog(context);
   const router = createRouter(context);
   await beforeListen?.(router, context);

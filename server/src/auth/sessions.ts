@@ -1,6 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
-import { and, eq, gt, lte } from 'drizzle-orm';
-import type { Database } from '../db/database.js';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { cacheStatement, type Database } from '../db/database.js';
 import { sessions } from '../db/schema.js';
 import { ApiError } from '../http/ApiError.js';
 import type { Caller } from '../http/ApiRouter.js';
@@ -9,6 +9,19 @@ import { getUser } from './users.js';
 
 const TOKEN_BYTE_COUNT = 32;
 const SESSION_LIFETIME_MS = 180 * 24 * 60 * 60_000;
+
+const getCallerStatement = cacheStatement(database =>
+  database
+    .select({ userId: sessions.userId, tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder('tokenHash')),
+        gt(sessions.expiresAt, sql.placeholder('nowMs')),
+      ),
+    )
+    .prepare(),
+);
 
 function deleteExpiredSessions(database: Database, userId: string): void {
   database
@@ -36,16 +49,10 @@ export function authenticateCaller(
   authorizationHeader = '',
 ): Caller {
   const token = /^Bearer (\S+)$/i.exec(authorizationHeader)?.[1] ?? '';
-  const caller = database
-    .select({ userId: sessions.userId, tokenHash: sessions.tokenHash })
-    .from(sessions)
-    .where(
-      and(
-        eq(sessions.tokenHash, hash('sha256', token)),
-        gt(sessions.expiresAt, new Date()),
-      ),
-    )
-    .get();
+  const caller = getCallerStatement(database).get({
+    tokenHash: hash('sha256', token),
+    nowMs: Date.now(),
+  });
   if (!caller) {
     throw new ApiError(
       'unauthorized',

@@ -1,20 +1,28 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import {
   FREE_SEPARATION_LIMIT,
   getCurrentPeriodStart,
   getFreeSeparationsUsed,
   isPremium,
 } from '../billing/quota.js';
-import type { Database } from '../db/database.js';
+import { cacheStatement, type Database } from '../db/database.js';
 import { type UserRow, users } from '../db/schema.js';
 import { ApiError } from '../http/ApiError.js';
 import type { PlatformIdentity } from './identityVerifier.js';
 import type { User } from './schemas.js';
 
+const getUserStatement = cacheStatement(database =>
+  database
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .prepare(),
+);
+
 /** Throws `unauthorized` when the account was deleted while its request was in progress. */
 export function getUserRow(database: Database, userId: string): UserRow {
-  const user = database.select().from(users).where(eq(users.id, userId)).get();
+  const user = getUserStatement(database).get({ userId });
   if (!user)
     throw new ApiError('unauthorized', `User ${userId} does not exist`);
   return user;

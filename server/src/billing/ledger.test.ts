@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { createClient } from '../../test/support/ApiClient.js';
 import { startTestServer } from '../../test/support/testServer.js';
 import { waitUntil } from '../../test/support/waitUntil.js';
+import { addLedgerEntry } from './ledger.js';
 
 /** Few distinct numbers, so that receipts and idempotency keys repeat. */
 const NUMBER_COUNT = 6;
@@ -84,4 +85,20 @@ it('keeps the balance equal to the ledger through purchases, jobs, failures and 
   );
 
   await fc.assert(property, { seed: 20270109, numRuns: 25 });
+});
+
+it('lists only the last 500 entries', async () => {
+  const server = await startTestServer();
+  const client = await createClient(server);
+  const { database } = server.context;
+  database.transaction(() => {
+    for (let delta = 1; delta <= 501; delta++) {
+      addLedgerEntry(database, client.userId, { delta, reason: 'purchase' });
+    }
+  });
+
+  const deltas = await client.listLedgerDeltas();
+
+  expect(deltas).toHaveLength(500);
+  expect(deltas.at(-1)).toBe(501);
 });

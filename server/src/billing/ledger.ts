@@ -4,6 +4,9 @@ import type { Database } from '../db/database.js';
 import { creditLedger, users } from '../db/schema.js';
 import type { LedgerEntry } from './schemas.js';
 
+/** A job that is cancelled adds two entries at no cost, so a ledger can grow without bound. */
+const MAX_LISTED_ENTRY_COUNT = 500;
+
 /** The only writer of `users.credits`, which therefore equals the sum of the ledger. */
 export function addLedgerEntry(
   database: Database,
@@ -32,6 +35,7 @@ export function listLedgerEntries(
     .from(creditLedger)
     .where(eq(creditLedger.userId, userId))
     .orderBy(desc(creditLedger.sequenceNumber))
+    .limit(MAX_LISTED_ENTRY_COUNT)
     .all()
     .map(({ id, delta, reason, jobId, at }) => ({
       id,

@@ -11,7 +11,7 @@ export const billingRoutes = {
   getLedger: {
     method: 'get',
     path: '/me/ledger',
-    summary: 'List the changes to the credit balance, newest first',
+    summary: 'List the last 500 changes to the credit balance, newest first',
     status: 200,
     response: ledgerSchema,
   },

@@ -3,17 +3,16 @@ import type { AppContext } from '../context.js';
 import type { Database } from '../db/database.js';
 import { tracks, unlocks } from '../db/schema.js';
 import { ApiError } from '../http/ApiError.js';
-import { getTrack } from '../tracks/queries.js';
+import { getTrack, listTrackIds } from '../tracks/queries.js';
 import { consumeReceipt } from './receipts.js';
 import type { UnlockRequest } from './schemas.js';
 
 export function unlockCuratedTracks(database: Database, userId: string): void {
-  const curatedTracks = database
-    .select({ trackId: tracks.id })
-    .from(tracks)
-    .where(and(isNull(tracks.ownerId), eq(tracks.source, 'curated')))
-    .all();
-  for (const { trackId } of curatedTracks) {
+  const trackIds = listTrackIds(
+    database,
+    and(isNull(tracks.ownerId), eq(tracks.source, 'curated')),
+  );
+  for (const trackId of trackIds) {
     database
       .insert(unlocks)
       .values({ userId, trackId })

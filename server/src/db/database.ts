@@ -28,3 +28,15 @@ export function openDatabase(databasePath: string): Database {
   client.pragma('foreign_keys = ON');
   return database;
 }
+
+/** Returns a getter that prepares the statement once per connection. Building a query costs more than running it. */
+export function cacheStatement<Statement>(
+  prepareStatement: (database: Database) => Statement,
+): (database: Database) => Statement {
+  const statements = new WeakMap<Database, Statement>();
+  return database => {
+    const statement = statements.get(database) ?? prepareStatement(database);
+    statements.set(database, statement);
+    return statement;
+  };
+}

@@ -13,7 +13,7 @@ import {
   sql,
 } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
-import type { Database } from '../db/database.js';
+import { cacheStatement, type Database } from '../db/database.js';
 import { type JobRow, jobs } from '../db/schema.js';
 import { ApiError } from '../http/ApiError.js';
 import type { Job, JobType } from './schemas.js';
@@ -65,7 +65,7 @@ export function getJob(database: Database, userId: string, jobId: string): Job {
   return presentJob(row);
 }
 
-export function listJobs(database: Database, userId: string): Job[] {
+const getJobListStatement = cacheStatement(database => {
   const retries = database
     .select({ id: otherJobs.id })
     .from(otherJobs)
@@ -80,14 +80,17 @@ export function listJobs(database: Database, userId: string): Job[] {
     .from(jobs)
     .where(
       and(
-        eq(jobs.userId, userId),
+        eq(jobs.userId, sql.placeholder('userId')),
         or(ne(jobs.status, 'failed'), notExists(retries)),
       ),
     )
     .orderBy(desc(isUnfinished), desc(jobs.lastRunAt))
     .limit(MAX_LISTED_JOB_COUNT)
-    .all()
-    .map(presentJob);
+    .prepare();
+});
+
+export function listJobs(database: Database, userId: string): Job[] {
+  return getJobListStatement(database).all({ userId }).map(presentJob);
 }
 
 export function listUnfinishedJobs(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { copyFileSync, mkdirSync, readdirSync, rmSync } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { open, readdir, rename, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { ART_FILE_NAME } from '../models/manifest.js';
 
@@ -12,9 +12,16 @@ type Subdirectory = (typeof SUBDIRECTORIES)[number];
 /** Retries, because the ffmpeg child of a killed worker may still be writing. */
 const REMOVE_OPTIONS = { recursive: true, force: true, maxRetries: 5 };
 
+async function flushFiles(directory: string): Promise<void> {
+  for (const fileName of await readdir(directory)) {
+    const file = await open(path.join(directory, fileName));
+    await file.sync().finally(() => file.close());
+  }
+}
+
 /** The media directory. Uploads and packages are written under `tmp` and renamed when complete. */
 export class MediaStore {
-  constructor(private readonly mediaDirectory: string) {
+  constructor(readonly mediaDirectory: string) {
     for (const subdirectory of SUBDIRECTORIES) {
       mkdirSync(this.getPath(subdirectory), { recursive: true });
     }
@@ -47,11 +54,13 @@ export class MediaStore {
     );
   }
 
+  /** The upload is removed next, so the package must already survive a power failure. */
   async publishPackage(
     trackId: string,
     outputDirectory: string,
   ): Promise<void> {
     const packageDirectory = this.getPath('packages', trackId);
+    await flushFiles(outputDirectory);
     await rm(packageDirectory, REMOVE_OPTIONS);
     await rename(outputDirectory, packageDirectory);
   }
@@ -64,6 +73,14 @@ export class MediaStore {
     await this.removeUpload(trackId);
     await rm(this.getPath('packages', trackId), REMOVE_OPTIONS);
     await rm(this.getArtPath(trackId), REMOVE_OPTIONS);
+  }
+
+  hasTrackFiles(): boolean {
+    return SUBDIRECTORIES.some(
+      subdirectory =>
+        subdirectory !== 'tmp' &&
+        readdirSync(this.getPath(subdirectory)).length > 0,
+    );
   }
 
   removeEntriesExcept(subdirectory: Subdirectory, trackIds: string[]): void {

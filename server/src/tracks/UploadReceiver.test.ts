@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { writeFile } from 'node:fs/promises';
 import http from 'node:http';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { expect, it, onTestFinished } from 'vitest';
 import { createClient, matchError } from '../../test/support/ApiClient.js';
@@ -18,14 +19,18 @@ async function startUploadServer() {
   return { server, client: await createClient(server) };
 }
 
-/** Sends the headers and `SHORT_WAV`, and leaves the request open. */
-function startUpload({ server, token }, contentLength, idempotencyKey = 'key') {
+/** Sends the headers and `SHORT_WAV`, and leaves the request open. Without `contentLength` it is chunked. */
+function startUpload(
+  { server, token },
+  contentLength?,
+  idempotencyKey = 'key',
+) {
   const request = http.request(`${server.url}/tracks?fileName=Song.wav`, {
     method: 'POST',
     headers: {
       authorization: `Bearer ${token}`,
       'idempotency-key': idempotencyKey,
-      'content-length': contentLength,
+      ...(contentLength && { 'content-length': contentLength }),
     },
   });
   request.on('error', () => {}).write(SHORT_WAV);
@@ -112,6 +117,19 @@ it('refuses an upload over 1 GiB before its body arrives', async () => {
   expect(await readResponse(startUpload(client, 2 ** 30 + 1))).toEqual(
     matchError(413, 'file_too_large'),
   );
+});
+
+it('refuses a body without a declared length once it passes 1 GiB, and keeps nothing', async () => {
+  const { server, client } = await startUploadServer();
+  const request = startUpload(client);
+  const chunks = Array(1024).fill(Buffer.alloc(2 ** 20));
+
+  Readable.from(chunks).pipe(request, { end: false });
+
+  expect(await readResponse(request)).toEqual(
+    matchError(413, 'file_too_large'),
+  );
+  expect(listMediaEntries(server)).toEqual([]);
 });
 
 it('keeps nothing of an aborted upload, and accepts its key again', async () => {

@@ -11,6 +11,7 @@ import { ApiError } from '../http/ApiError.js';
 import { getTitleFromFileName } from '../models/trackText.js';
 import { probeAudioFile } from '../worker/decoding/probeAudioFile.js';
 import type { MediaStore } from './MediaStore.js';
+import { listTrackIds } from './queries.js';
 import { MAX_UPLOAD_BYTE_COUNT } from './schemas.js';
 
 /** Per user: uploads in progress, uploads without a job, and failed imports kept for a retry. */
@@ -100,22 +101,19 @@ export class UploadReceiver {
   }
 
   private assertBelowPendingLimit(userId: string): void {
-    const storedUploads = this.database
-      .select({ id: tracks.id })
-      .from(tracks)
-      .where(
-        and(
-          eq(tracks.ownerId, userId),
-          eq(tracks.source, 'imported'),
-          inArray(tracks.status, ['uploading', 'failed']),
-        ),
-      )
-      .all();
+    const pendingTrackIds = listTrackIds(
+      this.database,
+      and(
+        eq(tracks.ownerId, userId),
+        eq(tracks.source, 'imported'),
+        inArray(tracks.status, ['uploading', 'failed']),
+      ),
+    );
     const activeUploads = [...this.activeUploads].filter(
       upload => upload.userId === userId,
     );
     if (
-      storedUploads.length + activeUploads.length >=
+      pendingTrackIds.length + activeUploads.length >=
       MAX_PENDING_UPLOAD_COUNT
     ) {
       throw new ApiError(

@@ -1,11 +1,11 @@
-import { writeFile } from 'node:fs/promises';
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished, vi } from 'vitest';
 import { createClient, matchError } from '../../test/support/ApiClient.js';
 import { listMediaEntries } from '../../test/support/files.js';
 import {
   CURATED_PRESETS,
   startTestServer,
 } from '../../test/support/testServer.js';
+import { waitUntil } from '../../test/support/waitUntil.js';
 
 it('removes a finished track with its job and files, without a refund', async () => {
   const server = await startTestServer();
@@ -42,6 +42,35 @@ it('refunds the queued and running jobs of deleted tracks once', async () => {
   expect(listMediaEntries(server)).toEqual([]);
 });
 
+it('serves no stems of a job that is refunded after its package was written', async () => {
+  const server = await startTestServer();
+  const client = await createClient(server);
+  const { media } = server.context;
+  const publishPackage = media.publishPackage.bind(media);
+  const pausedPublication = new Promise(resolve => {
+    vi.spyOn(media, 'publishPackage').mockImplementation(async (...args) => {
+      await publishPackage(...args);
+      await new Promise(resumeJob => resolve(resumeJob));
+    });
+  });
+  const { trackId } = await client.createSeparationJob();
+  const resumeJob = await pausedPublication;
+  onTestFinished(resumeJob);
+
+  const download = await client.request(
+    'GET',
+    `/tracks/${trackId}/stems/segment-0000.opus`,
+  );
+  const deletion = client.delete(`/tracks/${trackId}`);
+  await waitUntil(async () => expect(await client.listTracks()).toEqual([]));
+  resumeJob();
+  await deletion;
+
+  expect(download).toEqual(matchError(409, 'track_not_ready'));
+  expect(listMediaEntries(server)).toEqual([]);
+  expect(await client.getMe()).toMatchObject({ freeSeparationsUsed: 0 });
+});
+
 it('refuses to delete a catalog track', async () => {
   const client = await createClient(
     await startTestServer({ catalogPresets: CURATED_PRESETS }),
@@ -62,25 +91,4 @@ it("keeps other users' tracks when an account is deleted", async () => {
 
   expect(await otherUser.listTracks()).toEqual([track]);
   expect(listMediaEntries(server)).toEqual([`uploads/${track.id}`]);
-});
-
-it('removes orphaned files at startup and keeps the others', async () => {
-  const server = await startTestServer();
-  const client = await createClient(server, { credits: 10 });
-  const upload = await client.uploadTrack();
-  const { trackId } = await client.waitForJob(
-    await client.createGenerationJob(),
-    { status: 'done' },
-  );
-  for (const subdirectory of ['art', 'packages', 'tmp', 'uploads']) {
-    await writeFile(server.context.media.getPath(subdirectory, 'orphan'), '');
-  }
-
-  await server.restart();
-
-  expect(listMediaEntries(server)).toEqual([
-    `art/${trackId}.jpg`,
-    `packages/${trackId}`,
-    `uploads/${upload.id}`,
-  ]);
 });

@@ -1,19 +1,9 @@
-import { eq, ne, type SQL } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { AppContext } from '../context.js';
-import type { Database } from '../db/database.js';
 import { jobs, tracks, users } from '../db/schema.js';
 import { listUnfinishedJobs } from '../jobs/queries.js';
 import { refundJob } from '../jobs/transitions.js';
-import { getOwnTrack } from './queries.js';
-
-function selectTrackIds(database: Database, condition?: SQL): string[] {
-  return database
-    .select({ id: tracks.id })
-    .from(tracks)
-    .where(condition)
-    .all()
-    .map(track => track.id);
-}
+import { getOwnTrack, listTrackIds } from './queries.js';
 
 /** Runs after the rows are deleted, so a crash can leave only orphaned files. */
 async function releaseTrackResources(
@@ -50,19 +40,7 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   const { database } = context;
-  const trackIds = selectTrackIds(database, eq(tracks.ownerId, userId));
+  const trackIds = listTrackIds(database, eq(tracks.ownerId, userId));
   database.delete(users).where(eq(users.id, userId)).run();
   await releaseTrackResources(context, trackIds);
-}
-
-/** Removes what a crash left behind. No upload or job may be in progress. */
-export function removeOrphanedFiles({ database, media }: AppContext): void {
-  const trackIds = selectTrackIds(database);
-  media.removeEntriesExcept('tmp', []);
-  media.removeEntriesExcept('art', trackIds);
-  media.removeEntriesExcept('packages', trackIds);
-  media.removeEntriesExcept(
-    'uploads',
-    selectTrackIds(database, ne(tracks.status, 'ready')),
-  );
 }

@@ -21,10 +21,14 @@ export interface TrackView {
 
 /** Returns the track as one user sees it, with that user's edits applied. */
 export function presentTrack({ row, edits, isLocked }: TrackView): Track {
-  const { title, bpm, key, gridOffsetMs, isVocal, marks } = {
-    ...row,
-    ...edits,
-  };
+  const {
+    title = row.title,
+    bpm = row.bpm,
+    key = row.key,
+    gridOffsetMs = row.gridOffsetMs,
+    isVocal = row.isVocal,
+    marks = row.marks,
+  } = edits ?? {};
   const isGridEdited = bpm !== row.bpm || gridOffsetMs !== row.gridOffsetMs;
   return {
     id: row.id,

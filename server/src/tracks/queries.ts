@@ -1,21 +1,37 @@
-import { and, desc, eq, isNotNull, isNull, or, type SQL } from 'drizzle-orm';
+import {
+  and,
+  desc,
+  eq,
+  getTableColumns,
+  isNotNull,
+  isNull,
+  or,
+  type SQL,
+  sql,
+} from 'drizzle-orm';
 import { getUserRow } from '../auth/users.js';
 import { isPremium } from '../billing/quota.js';
-import type { Database } from '../db/database.js';
-import { trackEdits, tracks, unlocks } from '../db/schema.js';
+import { cacheStatement, type Database } from '../db/database.js';
+import {
+  trackEdits,
+  type TrackRow,
+  tracks,
+  unlocks,
+  type UserRow,
+} from '../db/schema.js';
 import { ApiError } from '../http/ApiError.js';
 import { presentTrack, type TrackView } from './presentTrack.js';
-import type { Track } from './schemas.js';
+import type { Track, TrackEdits } from './schemas.js';
 
-/** Selects only from the catalog and the user's own tracks. */
-function selectTrackViews(
-  database: Database,
-  userId: string,
-  condition?: SQL,
-): TrackView[] {
-  const hasPremium = isPremium(getUserRow(database, userId));
+/** Selects only from the catalog and the tracks of the `userId` parameter. */
+function selectVisibleTracks(database: Database, condition?: SQL) {
+  const userId = sql.placeholder('userId');
   return database
-    .select({ row: tracks, edits: trackEdits.edits, unlockedAt: unlocks.at })
+    .select({
+      ...getTableColumns(tracks),
+      edits: trackEdits.edits,
+      unlockedAt: unlocks.at,
+    })
     .from(tracks)
     .leftJoin(
       trackEdits,
@@ -27,22 +43,42 @@ function selectTrackViews(
     )
     .where(
       and(or(isNull(tracks.ownerId), eq(tracks.ownerId, userId)), condition),
-    )
+    );
+}
+
+const getTrackListStatement = cacheStatement(database =>
+  selectVisibleTracks(database)
     .orderBy(
       isNotNull(tracks.ownerId),
       tracks.catalogIndex,
       desc(tracks.createdAt),
     )
-    .all()
-    .map(({ row, edits, unlockedAt }) => ({
-      row,
-      edits,
-      isLocked: row.source === 'curated' && !hasPremium && !unlockedAt,
-    }));
+    .prepare(),
+);
+
+const getTrackStatement = cacheStatement(database =>
+  selectVisibleTracks(
+    database,
+    eq(tracks.id, sql.placeholder('trackId')),
+  ).prepare(),
+);
+
+function createTrackView(
+  row: TrackRow & { edits: TrackEdits | null; unlockedAt: Date | null },
+  user: UserRow,
+): TrackView {
+  return {
+    row,
+    edits: row.edits,
+    isLocked: row.source === 'curated' && !row.unlockedAt && !isPremium(user),
+  };
 }
 
 export function listTracks(database: Database, userId: string): Track[] {
-  return selectTrackViews(database, userId).map(presentTrack);
+  const user = getUserRow(database, userId);
+  return getTrackListStatement(database)
+    .all({ userId })
+    .map(row => presentTrack(createTrackView(row, user)));
 }
 
 /** Another user's track is reported like one that does not exist. */
@@ -51,9 +87,10 @@ export function getTrackView(
   userId: string,
   trackId: string,
 ): TrackView {
-  const view = selectTrackViews(database, userId, eq(tracks.id, trackId)).at(0);
-  if (!view) throw new ApiError('not_found', `Track ${trackId} does not exist`);
-  return view;
+  const user = getUserRow(database, userId);
+  const row = getTrackStatement(database).get({ userId, trackId });
+  if (!row) throw new ApiError('not_found', `Track ${trackId} does not exist`);
+  return createTrackView(row, user);
 }
 
 export function getTrack(
@@ -74,4 +111,14 @@ export function getOwnTrack(
     throw new ApiError('not_found', `Track ${trackId} belongs to the catalog`);
   }
   return track;
+}
+
+/** Covers every user's tracks and the catalog. */
+export function listTrackIds(database: Database, condition?: SQL): string[] {
+  return database
+    .select({ id: tracks.id })
+    .from(tracks)
+    .where(condition)
+    .all()
+    .map(track => track.id);
 }
