@@ -84,7 +84,7 @@ export class Mashup {
     vocalDeckId: DeckId,
     frame: number,
   ): void {
-    this.pair.sync.engage(vocalDeckId, frame);
+    this.pair.sync.enableSync(vocalDeckId, frame);
     for (const deckId of DECK_IDS) decks[deckId].playback.playOnNextBar(frame);
   }
 

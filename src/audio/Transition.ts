@@ -90,7 +90,7 @@ export class Transition {
   ): void {
     const outgoingDeckId = getOtherDeckId(incomingDeckId);
     const { playback, quantizer, track } = decks[incomingDeckId];
-    this.pair.sync.engage(incomingDeckId, frame);
+    this.pair.sync.enableSync(incomingDeckId, frame);
     playback.triggerMark(frame, track.marks[0].id, BEATS_PER_BAR);
     this.crossfader.setPosition(CROSSFADER_POSITIONS[outgoingDeckId]);
 

@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
+import type { DeckId } from '../../models/deck';
+import type { PlayableTrack } from '../../models/PlayableTrack';
 import type { AudioGraph } from '../AudioBackend';
 import { convertMsToFrames } from '../graph/time';
 import { clampControl } from '../mixer/clampControl';
-import type { DeckId } from '../../models/deck';
-import type { PlayableTrack } from '../../models/PlayableTrack';
 import type { DeckControls } from './DeckControls';
 import type { DeckPair } from './DeckPair';
 import {
@@ -87,7 +87,7 @@ export class Deck {
     this.runCommand(({ playhead, scratch }, frame) => {
       if (scratch.isScratching(frame)) return;
       playhead.shiftBy(frame, convertMsToFrames(deltaMs));
-      this.pair.sync.disengage(this.id);
+      this.pair.sync.disableSync(this.id);
     });
   }
 
@@ -101,7 +101,7 @@ export class Deck {
         frame,
         clampControl('tempoPct', tempoPct, minPct, maxPct),
       );
-      this.pair.sync.disengage(this.id);
+      this.pair.sync.disableSync(this.id);
     });
   }
 
@@ -117,8 +117,8 @@ export class Deck {
       return 'otherDeckEmpty';
     this.runCommand((_, frame) =>
       isSynced
-        ? this.pair.sync.disengage(this.id)
-        : this.pair.sync.engage(this.id, frame),
+        ? this.pair.sync.disableSync(this.id)
+        : this.pair.sync.enableSync(this.id, frame),
     );
     return null;
   }
@@ -127,7 +127,7 @@ export class Deck {
     this.runCommand(({ playback }, frame) => playback.beginScratch(frame));
   }
 
-  /** `deltaMs` is the signed track time that the hand has moved since the previous call. */
+  /** `deltaMs` is the signed track time that the touch has moved since the previous call. */
   moveScratch(deltaMs: number): void {
     this.runCommand(({ scratch }, frame) =>
       scratch.moveBy(frame, convertMsToFrames(deltaMs)),

@@ -10,7 +10,7 @@ import { DeckControls, type OtherDeckClocks } from './DeckControls';
 import { type DeckState, EMPTY_TRACK_STATE } from './DeckState';
 
 /** What a deck needs from the pair that it belongs to. */
-export interface DeckLink extends OtherDeckClocks {
+interface DeckLink extends OtherDeckClocks {
   /** Runs `command` with its context frame, and then applies the consequences to both decks. */
   runCommand(command: (frame: number) => void): void;
   /** Called within a command, after a track has become ready or its grid has changed. */
@@ -34,12 +34,16 @@ export class DeckLoader {
     this.transportLoader = new TransportLoader(access, {
       onTick: () => this.handleTick(),
       onError: error =>
-        this.reset({ status: 'failed', error, track: store.getState().track }),
+        this.resetDeck({
+          status: 'failed',
+          error,
+          track: store.getState().track,
+        }),
     });
   }
 
   async load(track: PlayableTrack): Promise<void> {
-    this.reset({ status: 'loading', track });
+    this.resetDeck({ status: 'loading', track });
     await this.transportLoader.load(track.id, {
       configure: () => ({ outputs: this.channel.stemInputs }),
       onReady: (transport, manifest) => {
@@ -47,7 +51,7 @@ export class DeckLoader {
         this.channel.setLoudnessGainDb(manifest.loudnessGainDb);
         // The track may have been edited while it was loading.
         const currentTrack = this.store.getState().track ?? track;
-        this.activate(
+        this.activateControls(
           new DeckControls(this.store, transport, currentTrack, this.link),
         );
       },
@@ -55,7 +59,7 @@ export class DeckLoader {
   }
 
   unload(): void {
-    this.reset({});
+    this.resetDeck({});
   }
 
   /** Ignores a track that is not on this deck. */
@@ -68,7 +72,7 @@ export class DeckLoader {
     });
   }
 
-  private activate(controls: DeckControls): void {
+  private activateControls(controls: DeckControls): void {
     this.link.runCommand(frame => {
       this.controls = controls;
       controls.tempo.applyRate(frame);
@@ -78,7 +82,7 @@ export class DeckLoader {
     });
   }
 
-  private reset(state: Partial<DeckState>): void {
+  private resetDeck(state: Partial<DeckState>): void {
     this.link.runCommand(() => {
       this.transportLoader.unload();
       this.controls = null;

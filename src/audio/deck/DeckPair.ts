@@ -19,6 +19,7 @@ export class DeckPair {
     this.getReadyControls(),
   );
   private readonly commandListeners: Command[] = [];
+  private rollDeckIds: readonly DeckId[] = [];
 
   constructor(
     private readonly access: TrackAccess,
@@ -49,6 +50,13 @@ export class DeckPair {
     this.commandListeners.push(listener);
   }
 
+  /** These decks roll whenever they play, also after a start or a jump. */
+  setRollDeckIds(deckIds: readonly DeckId[]): void {
+    this.runCommand(() => {
+      this.rollDeckIds = deckIds;
+    });
+  }
+
   runCommand(command: Command): void {
     const frame = getCommandFrame(this.access.backend);
     command(frame);
@@ -57,11 +65,19 @@ export class DeckPair {
 
     const decks = this.getReadyControls();
     for (const deck of decks) deck.quantizer.followOtherDeck(frame);
+    this.applyRoll(frame);
     // Both decks start their voices before either spends time on filling its queues.
     for (const deck of decks) deck.transport.startVoices();
     for (const deck of decks) deck.transport.update();
     for (const deck of decks) deck.publishState(frame);
     for (const listener of this.commandListeners) listener(frame);
+  }
+
+  private applyRoll(frame: number): void {
+    for (const deckId of DECK_IDS) {
+      const isRolling = this.rollDeckIds.includes(deckId);
+      this.getControls(deckId)?.loops.setRoll(frame, isRolling);
+    }
   }
 
   private getReadyControls(): DeckControls[] {

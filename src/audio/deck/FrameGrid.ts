@@ -15,7 +15,7 @@ export class FrameGrid {
   }
 
   /** Returns the last multiple of `periodBeats` at or before `trackFrame`. It may precede the track. */
-  getPreviousLine(trackFrame: number, periodBeats: number): number {
+  getPreviousLineFrame(trackFrame: number, periodBeats: number): number {
     const periodFrames = periodBeats * this.beatLengthFrames;
     const periodCount = Math.floor(
       (trackFrame - this.downbeatTrackFrame) / periodFrames,
@@ -24,16 +24,18 @@ export class FrameGrid {
   }
 
   /** Returns the nearest multiple of `periodBeats` within the track, or 0 if it has none. */
-  getNearestLine(trackFrame: number, periodBeats: number): number {
+  getNearestLineFrame(trackFrame: number, periodBeats: number): number {
     const periodFrames = periodBeats * this.beatLengthFrames;
-    const line = this.getPreviousLine(
+    const lineFrame = this.getPreviousLineFrame(
       Math.min(
         Math.max(0, trackFrame) + periodFrames / 2,
         this.trackFrameCount - 1,
       ),
       periodBeats,
     );
-    if (line >= 0) return line;
-    return line + periodFrames < this.trackFrameCount ? line + periodFrames : 0;
+    if (lineFrame >= 0) return lineFrame;
+    return lineFrame + periodFrames < this.trackFrameCount
+      ? lineFrame + periodFrames
+      : 0;
   }
 }

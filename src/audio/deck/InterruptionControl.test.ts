@@ -63,6 +63,19 @@ it('does not resume a deck after the user has started the other from a mark', as
   expect(deckA.store.getState().isPlaying).toBe(false);
 });
 
+it('plays synced decks in phase when one has been moved since the interruption', async () => {
+  const { harness, deckA, deckB } = await interruptDecks(HEADPHONES_UNPLUGGED);
+  deckB.toggleSync();
+  deckB.seek(1370);
+
+  deckA.play();
+  deckB.play();
+
+  expect(measureBeatErrorFrames(...(await harness.render(0.6)))).toBeLessThan(
+    1,
+  );
+});
+
 it('does not resume decks that were paused before the call', async () => {
   const { harness } = await interruptDecks(HEADPHONES_UNPLUGGED);
   await harness.engine.audition.play(harness.library.addTrack());

@@ -102,9 +102,9 @@ describe('loop', () => {
     });
 
     deck.toggleLoop(2);
-    const inside = await harness.render(0.2);
+    const loopPcm = await harness.render(0.2);
     deck.exitLoop();
-    const [left] = concatenatePcm([inside, await harness.render(0.2)]);
+    const [left] = concatenatePcm([loopPcm, await harness.render(0.2)]);
 
     expect(
       measureSignalError(left, getNoiseSample, 28_800 - LEAD_FRAMES),
@@ -114,11 +114,11 @@ describe('loop', () => {
   it('keeps its start and phase when shortened past the playhead', async () => {
     const { harness, deck } = await playDeck();
     deck.toggleLoop(4);
-    const before = await harness.render(4.5);
+    const initialPcm = await harness.render(4.5);
 
     deck.toggleLoop(1);
     const pulses = findPulses(
-      concatenatePcm([before, await harness.render(2)])[0],
+      concatenatePcm([initialPcm, await harness.render(2)])[0],
     );
 
     expect(pulses.slice(-5).map(({ index }) => index)).toEqual([
@@ -168,11 +168,11 @@ describe('loop', () => {
 describe('beat jump', () => {
   it('skips four bars in phase', async () => {
     const { harness, deck } = await playDeck();
-    const before = await harness.render(0.5);
+    const initialPcm = await harness.render(0.5);
 
     deck.jumpBars(1);
     const pulses = findPulses(
-      concatenatePcm([before, await harness.render(1)])[0],
+      concatenatePcm([initialPcm, await harness.render(1)])[0],
     );
 
     expect(pulses.map(({ index }) => index)).toEqual([2, 19, 20]);
@@ -243,7 +243,43 @@ describe('roll', () => {
     ).toBeLessThan(1e-5);
   });
 
-  it('spares a deck that the effects do not target', async () => {
+  it.each([
+    ['a loop starts', deck => deck.toggleLoop(4), 1],
+    ['a beat jump', deck => deck.jumpBars(1), 17],
+    ['a mark', deck => deck.triggerMark('mark-0'), 20],
+  ])(
+    'continues while held after %s',
+    async (_, runCommand, expectedBeatIndex) => {
+      const { harness, deck } = await playDeck({ markPositionsMs: [10_000] });
+      harness.engine.effects.pressEffect('roll');
+
+      runCommand(deck);
+      const [left] = await harness.render(1);
+
+      expect(findPulseIndexes(left)).toEqual(Array(4).fill(expectedBeatIndex));
+    },
+  );
+
+  it('repeats a mark whose beat is not a whole frame', async () => {
+    const markPositionsMs = [3, 4, 5, 6, 7, 8, 9, 10].map(
+      beatIndex => 13 + (beatIndex * 60_000) / 123.37,
+    );
+    const { harness, deck } = await playDeck({
+      bpm: 123.37,
+      gridOffsetMs: 13,
+      markPositionsMs,
+    });
+    harness.engine.effects.pressEffect('roll');
+
+    for (const markIndex of markPositionsMs.keys()) {
+      deck.triggerMark(`mark-${markIndex}`);
+      const [left] = await harness.render(0.35);
+
+      expect(findPulseIndexes(left)).toEqual([markIndex + 3, markIndex + 3]);
+    }
+  });
+
+  it('ignores a deck that the effects do not target', async () => {
     const { harness } = await playDeck();
     harness.engine.effects.toggleTargetDeck('A');
 

@@ -1,6 +1,7 @@
 import { BEATS_PER_BAR } from '../../models/beatGrid';
 import { convertFramesToMs } from '../graph/time';
 import { type Loop, wrapIntoLoop } from '../streaming/Loop';
+import { FRAME_EPSILON } from '../transport/scheduling';
 import { type DeckLoop, LOOP_BAR_COUNTS, type LoopBarCount } from './DeckState';
 import type { Playhead } from './Playhead';
 
@@ -86,8 +87,8 @@ export class LoopControl {
     const span = playhead.getSpan(frame);
     if (span.motion !== 'playing' || isRolling === Boolean(span.roll)) return;
     const roll = {
-      startTrackFrame: playhead.grid.getPreviousLine(
-        playhead.getTrackFrame(frame),
+      startTrackFrame: playhead.grid.getPreviousLineFrame(
+        playhead.getTrackFrame(frame) + FRAME_EPSILON,
         ROLL_BEATS,
       ),
       lengthFrames: ROLL_BEATS * playhead.grid.beatLengthFrames,
@@ -100,7 +101,7 @@ export class LoopControl {
     return {
       startTrackFrame:
         playhead.getSpan(frame).loop?.startTrackFrame ??
-        playhead.grid.getNearestLine(playhead.getTrackFrame(frame), 1),
+        playhead.grid.getNearestLineFrame(playhead.getTrackFrame(frame), 1),
       lengthFrames: barCount * this.getBarLengthFrames(),
     };
   }

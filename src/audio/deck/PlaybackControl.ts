@@ -107,7 +107,7 @@ export class PlaybackControl {
   /** Starts a stopped deck from its nearest downbeat, on the other deck's next one. */
   playOnNextBar(frame: number): void {
     if (this.isPlaying(frame)) return;
-    const trackFrame = this.playhead.grid.getNearestLine(
+    const trackFrame = this.playhead.grid.getNearestLineFrame(
       this.getResumeTrackFrame(frame),
       BEATS_PER_BAR,
     );
@@ -118,7 +118,7 @@ export class PlaybackControl {
     });
   }
 
-  /** Returns true when the playhead has run off the track and nothing is going to bring it back. */
+  /** Returns true when the playhead is past the track's end without a loop, a held cue or a pending start. */
   hasFinished(frame: number): boolean {
     const { motion, loop } = this.playhead.getSpan(frame);
     return (
@@ -165,7 +165,10 @@ export class PlaybackControl {
   }
 
   private getMarkTrackFrame({ positionMs }: Mark): number {
-    return this.playhead.grid.getNearestLine(convertMsToFrames(positionMs), 1);
+    return this.playhead.grid.getNearestLineFrame(
+      convertMsToFrames(positionMs),
+      1,
+    );
   }
 
   private pinStartFrames(): void {

@@ -32,14 +32,14 @@ export class Playhead {
     const rate = this.transport.timeline.getVelocity(frame);
     const trackFrame = this.getTrackFrame(frame);
     const elapsedFrames =
-      trackFrame - this.grid.getPreviousLine(trackFrame, BEATS_PER_BAR);
+      trackFrame - this.grid.getPreviousLineFrame(trackFrame, BEATS_PER_BAR);
     return {
       beatLengthFrames: this.grid.beatLengthFrames / rate,
       beatFrame: frame - elapsedFrames / rate,
     };
   }
 
-  /** Starts a span that differs from the current motion, position and loop by `change`. It ends a roll. */
+  /** Starts a span that differs from the current motion, position and loop by `change`. It has no roll. */
   applyChange(frame: number, change: Partial<Span>): void {
     this.transport.insertSpan({ ...this.getContinuation(frame), ...change });
   }

@@ -132,9 +132,9 @@ it('plays only the later of two pending marks', async () => {
   const { harness, deck } = await playOtherDeck();
 
   deck.triggerMark('mark-0');
-  const before = await harness.render(0.1);
+  const initialPcm = await harness.render(0.1);
   deck.triggerMark('mark-1');
-  const [left] = concatenatePcm([before, await harness.render(0.5)]);
+  const [left] = concatenatePcm([initialPcm, await harness.render(0.5)]);
 
   expect(findPulseIndexes(left)).toEqual([120]);
 });

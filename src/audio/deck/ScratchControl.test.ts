@@ -30,7 +30,7 @@ async function loadDeck() {
   return { harness, deck };
 }
 
-it('holds a playing deck silent and still under the hand', async () => {
+it('holds a playing deck silent and still while touched', async () => {
   const { harness, deck } = await loadDeck();
   deck.play();
   await harness.render(0.2);
@@ -81,17 +81,17 @@ it.each([
     const { harness, deck } = await loadDeck();
 
     deck.beginScratch();
-    const spin = await harness.renderGesture(125, () =>
+    const gesturePcm = await harness.renderGesture(125, () =>
       deck.moveScratch(stepMs),
     );
-    const [left] = concatenatePcm([spin, await harness.render(0.1)]);
+    const [left] = concatenatePcm([gesturePcm, await harness.render(0.1)]);
 
     expect(findPulseIndexes(left)).toEqual(expectedIndexes);
     expect(deck.getPositionMs()).toBeCloseTo(20_100 + 125 * stepMs, 2);
   },
 );
 
-it("sounds at the hand's speed, also with key lock on", async () => {
+it('sounds at the speed of the touch, also with key lock on', async () => {
   const { harness, deck } = await loadDeck();
   deck.setKeyLock(true);
   deck.setTempoPct(8);
@@ -131,7 +131,7 @@ it('plays on from the release position', async () => {
   expect(Math.abs(pulse.frame - (LEAD_FRAMES + 4800))).toBeLessThanOrEqual(1);
 });
 
-it('leaves a stopped deck stopped where the hand let go', async () => {
+it('leaves a stopped deck stopped at the release position', async () => {
   const { harness, deck } = await loadDeck();
   deck.beginScratch();
   await harness.renderGesture(20, () => deck.moveScratch(10));

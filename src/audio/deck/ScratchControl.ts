@@ -7,10 +7,10 @@ import type { TempoControl } from './TempoControl';
 
 // The phone limits a source's playback rate to this.
 const MAX_SCRATCH_RATE = 4;
-// 48 ms: long enough to bridge a few missing touch events.
-const CHASE_FRAMES = 18 * QUANTUM_FRAMES;
+// 48 ms: long enough to cover a few missing touch events.
+const MOVE_DURATION_FRAMES = 18 * QUANTUM_FRAMES;
 
-/** Makes the playhead follow the hand on the platter. */
+/** Makes the playhead follow the touch on the platter. */
 export class ScratchControl {
   /** Whether the deck plays on when the platter is released. */
   shouldResume = false;
@@ -33,7 +33,7 @@ export class ScratchControl {
     this.targetTrackFrame = this.playhead.getTrackFrame(frame);
   }
 
-  /** Heads for the hand's position and stops there, so a stalled JavaScript thread leaves the platter still. */
+  /** Moves to the touch position and schedules a stop there, so the playhead stops if the JavaScript thread stalls. */
   moveBy(frame: number, deltaFrames: number): void {
     if (!this.isScratching(frame)) return;
     const trackFrame = this.playhead.getTrackFrame(frame);
@@ -42,18 +42,18 @@ export class ScratchControl {
       trackFrame;
     const rate = clampControl(
       'rate',
-      distanceFrames / CHASE_FRAMES,
+      distanceFrames / MOVE_DURATION_FRAMES,
       -MAX_SCRATCH_RATE,
       MAX_SCRATCH_RATE,
     );
-    this.targetTrackFrame = trackFrame + rate * CHASE_FRAMES;
+    this.targetTrackFrame = trackFrame + rate * MOVE_DURATION_FRAMES;
     // Moving by a fraction of a frame would only output a constant sample.
-    this.transport.setRate({
-      frame,
-      rate: Math.abs(distanceFrames) < 1 ? 0 : rate,
-    });
-    if (Math.abs(distanceFrames) >= 1)
-      this.transport.setRate({ frame: frame + CHASE_FRAMES, rate: 0 });
+    if (Math.abs(distanceFrames) < 1) {
+      this.transport.setRate({ frame, rate: 0 });
+      return;
+    }
+    this.transport.setRate({ frame, rate });
+    this.transport.setRate({ frame: frame + MOVE_DURATION_FRAMES, rate: 0 });
   }
 
   end(frame: number): void {

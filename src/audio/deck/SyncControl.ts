@@ -15,14 +15,14 @@ export class SyncControl {
     return DECK_IDS.find(deckId => this.stores[deckId].getState().isSynced);
   }
 
-  engage(followerId: DeckId, frame: number): void {
-    this.disengage(getOtherDeckId(followerId));
+  enableSync(followerId: DeckId, frame: number): void {
+    this.disableSync(getOtherDeckId(followerId));
     this.stores[followerId].setState({ isSynced: true });
     this.matchLeader(frame);
   }
 
   /** The deck keeps its tempo. */
-  disengage(deckId: DeckId): void {
+  disableSync(deckId: DeckId): void {
     if (this.getFollowerId() === deckId)
       this.stores[deckId].setState({ isSynced: false });
   }
@@ -48,9 +48,9 @@ export class SyncControl {
 
   /** A deck that is being heard must not take its tempo from the next track that is loaded beside it. */
   handleUnload(deckId: DeckId): void {
-    this.disengage(getOtherDeckId(deckId));
+    this.disableSync(getOtherDeckId(deckId));
     const { status, tempoPct } = this.stores[deckId].getState();
-    if (status !== 'loading') this.disengage(deckId);
+    if (status !== 'loading') this.disableSync(deckId);
     if (Math.abs(tempoPct) > TEMPO_RANGE_PCT)
       this.stores[deckId].setState({ tempoPct: 0 });
   }

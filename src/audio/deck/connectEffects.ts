@@ -11,13 +11,9 @@ const BAR_PHASE_TOLERANCE = 1e-5;
 export function connectEffects(pair: DeckPair, effects: Effects): void {
   for (const deckId of DECK_IDS) forwardBeatClock(pair, effects, deckId);
   effects.store.subscribe(state =>
-    pair.runCommand(frame => {
-      for (const deckId of DECK_IDS) {
-        pair
-          .getControls(deckId)
-          ?.loops.setRoll(frame, isEffectApplied(state, 'roll', deckId));
-      }
-    }),
+    pair.setRollDeckIds(
+      DECK_IDS.filter(deckId => isEffectApplied(state, 'roll', deckId)),
+    ),
   );
 }
 
