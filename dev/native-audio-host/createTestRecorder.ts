@@ -7,7 +7,7 @@ import { createTestMixer } from './createTestMixer';
 // A recording begins with the tap's second chunk.
 export const START_DELAY_FRAMES = 1920;
 
-export function createTestRecorder() {
+export function createTestRecorder(options: { maxFileSec?: number } = {}) {
   const setup = createTestMixer();
   const { host, backend, mixer } = setup;
   const storage = {
@@ -15,7 +15,7 @@ export function createTestRecorder() {
     keyValueStore: new FakeKeyValueStore(),
   };
   const openRecorder = (accountPath = 'accounts/1') =>
-    new Recorder({ backend, mixer, ...storage, accountPath });
+    new Recorder({ backend, mixer, ...storage, ...options, accountPath });
   const recorder = openRecorder();
   const { library, player } = recorder;
   const getRecordings = () => library.store.getState().recordings;

@@ -126,3 +126,25 @@ it('stops with an error when the entry cannot be saved', async () => {
     error: 'writeFailed',
   });
 });
+
+it('continues in a new file without losing a frame at the length limit', async () => {
+  const {
+    channelA,
+    playLoop,
+    recorder,
+    recordFrames,
+    getRecordings,
+    decodeRecording,
+  } = createTestRecorder({ maxFileSec: 1 });
+  playLoop(channelA.stemInputs.vocal, createSine(97.3, 0.5, 50_000));
+
+  const [output] = await recordFrames(115_200);
+
+  const files = await Promise.all(getRecordings().map(decodeRecording));
+  const parts = files.reverse().map(([left]) => Array.from(left));
+  expect(parts.map(part => part.length)).toEqual([48_000, 48_000, 19_200]);
+  expect(measureMaxError(output, parts.flat())).toBeLessThanOrEqual(
+    HALF_STEP_OF_16_BITS,
+  );
+  expect(recorder.getElapsedMs()).toBe(2400);
+});

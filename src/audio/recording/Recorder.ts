@@ -11,7 +11,7 @@ import { RecordingPlayer } from './RecordingPlayer';
 import { WavWriter } from './WavWriter';
 
 // Three hours keep byte offsets within a signed 32-bit integer.
-const MAX_FILE_FRAMES = 3 * 60 * 60 * SAMPLE_RATE;
+const DEFAULT_MAX_FILE_SEC = 3 * 60 * 60;
 
 interface RecorderOptions {
   backend: AudioBackend;
@@ -19,6 +19,8 @@ interface RecorderOptions {
   fileStore: FileStore;
   keyValueStore: KeyValueStore;
   accountPath: string;
+  /** A whole number of seconds. */
+  maxFileSec?: number;
 }
 
 interface RecorderState {
@@ -32,7 +34,7 @@ interface OpenFile {
   writer: WavWriter;
 }
 
-/** Writes the master output to WAV files. A set that outgrows one file continues in the next. */
+/** Writes the master output to WAV files. After `maxFileSec`, a recording continues in a new file. */
 export class Recorder {
   readonly store = createStore<RecorderState>(() => ({
     isRecording: false,
@@ -41,6 +43,7 @@ export class Recorder {
   readonly library: RecordingLibrary;
   readonly player: RecordingPlayer;
   private readonly fileStore: FileStore;
+  private readonly maxFileFrames: number;
   private readonly tap: MasterTap;
   private file: OpenFile | null = null;
   private elapsedFrames = 0;
@@ -51,7 +54,9 @@ export class Recorder {
     fileStore,
     keyValueStore,
     accountPath,
+    maxFileSec = DEFAULT_MAX_FILE_SEC,
   }: RecorderOptions) {
+    this.maxFileFrames = maxFileSec * SAMPLE_RATE;
     this.fileStore = fileStore;
     this.tap = new MasterTap(backend, mixer.masterOutput);
     this.library = new RecordingLibrary(fileStore, keyValueStore, accountPath);
@@ -93,7 +98,7 @@ export class Recorder {
     }
     this.file.writer.appendChunk(chunk);
     this.elapsedFrames += chunk[0].length;
-    if (this.elapsedFrames % MAX_FILE_FRAMES === 0) void this.closeFile();
+    if (this.elapsedFrames % this.maxFileFrames === 0) void this.closeFile();
   }
 
   private openFile(): OpenFile {
