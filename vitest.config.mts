@@ -8,7 +8,6 @@ export default defineConfig({
     pool: 'forks',
     // The default leaves one core idle, which is half of a CI machine.
     maxWorkers: '100%',
-    maxWorkers: '100%',
     // Memory tests collect garbage before they measure.
     execArgv: ['--expose-gc'],
     testTimeout: 180_000,

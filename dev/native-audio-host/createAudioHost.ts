@@ -10,7 +10,7 @@ import {
 import { FakeOperatingSystem } from './FakeOperatingSystem';
 import { addon, loadNativeBackend } from './loadNativeBackend';
 
-const EVENT_LOOP_HOLD_MS = 60_000;
+const KEEP_ALIVE_INTERVAL_MS = 60_000;
 
 interface Timer {
   intervalFrames: number;
@@ -45,7 +45,10 @@ class AudioHost {
   private readonly pendingDecodes = new Set<Promise<unknown>>();
   private renderedFrames = 0;
   // The library's promises do not keep Node's event loop alive.
-  private readonly eventLoopHold = setInterval(() => {}, EVENT_LOOP_HOLD_MS);
+  private readonly keepAliveTimer = setInterval(
+    () => {},
+    KEEP_ALIVE_INTERVAL_MS,
+  );
 
   /** Renders `frameCount`, rounded up to whole quanta. Timers tick, and decoding takes no audio time. */
   async render(frameCount: number): Promise<StereoPcm> {
@@ -98,7 +101,7 @@ class AudioHost {
     await this.settle();
     const { context } = this.backend.destination as AudioNode;
     await (context as AudioContext).close();
-    clearInterval(this.eventLoopHold);
+    clearInterval(this.keepAliveTimer);
   }
 
   private renderRange(

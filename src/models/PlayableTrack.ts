@@ -7,8 +7,6 @@ export interface PlayableTrack extends BeatGrid {
   id: string;
   title: string;
   artist: string | null;
-  /** Shown in place of missing art. */
-  labelColor: string;
   durationMs: number;
   key: CamelotKey;
   isVocal: boolean;

@@ -15,7 +15,7 @@ import tapProcessorUrl from './TapProcessor?worker&url';
 
 const CAPTURE_CHUNK_FRAMES = 2048;
 
-export interface BrowserAudioBackend extends AudioBackend {
+interface BrowserAudioBackend extends AudioBackend {
   /** Resolves with the next `frameCount` frames that reach the speakers, for end-to-end tests. */
   captureOutput(frameCount: number): Promise<StereoPcm>;
 }

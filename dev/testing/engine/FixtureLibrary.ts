@@ -15,7 +15,7 @@ export class FixtureLibrary {
   readonly decodedFileNames: string[] = [];
   private readonly fixtures = new Map<string, FixtureTrack>();
   private readonly directories = new Map<string, string>();
-  private decodeGate = Promise.resolve();
+  private decodeBarrier = Promise.resolve();
 
   constructor(
     private readonly decodeNativeFile: (fileUri: string) => Promise<PcmBuffer>,
@@ -66,7 +66,7 @@ export class FixtureLibrary {
   /** Holds back computed segments until the returned function is called. */
   suspendDecoding(): () => void {
     let resumeDecoding = () => {};
-    this.decodeGate = new Promise(resolve => (resumeDecoding = resolve));
+    this.decodeBarrier = new Promise(resolve => (resumeDecoding = resolve));
     return resumeDecoding;
   }
 
@@ -86,7 +86,7 @@ export class FixtureLibrary {
     const fileName = path.basename(fileUri);
     this.decodedFileNames.push(fileName);
     if (protocol === 'file:') return this.decodeNativeFile(fileUri);
-    await this.decodeGate;
+    await this.decodeBarrier;
     const pcm = this.getFixture(trackId).renderSegment(
       Number.parseInt(fileName, 10),
     );

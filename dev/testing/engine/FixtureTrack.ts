@@ -42,7 +42,6 @@ export class FixtureTrack {
       id,
       title: id,
       artist: null,
-      labelColor: '#000000',
       durationMs: 120_000,
       bpm: 120,
       gridOffsetMs: 0,

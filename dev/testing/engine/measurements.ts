@@ -19,7 +19,7 @@ const PULSE_THRESHOLD = PULSE_BASE_AMPLITUDE / 2.5;
 // Short enough for a stretched tone to keep its phase, and long enough to separate the four tones.
 const TONE_WINDOW_FRAMES = 4096;
 
-export interface Pulse {
+interface Pulse {
   /** The fractional frame at which the pulse starts. */
   frame: number;
   /** The index of its step in the track's grid. */
