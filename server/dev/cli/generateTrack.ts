@@ -3,6 +3,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
+import { CATALOG_PRESETS } from '../../src/catalog/presets.js';
 import { jobRequestSchema } from '../../src/jobs/schemas.js';
 import { ART_FILE_NAME } from '../../src/models/manifest.js';
 import { STEM_NAMES } from '../../src/models/stems.js';
@@ -20,6 +21,7 @@ import { WavWriter } from './WavWriter.js';
 const USAGE = `Usage: npm run generate:track -- --output-directory PATH
          (--prompt TEXT --bpm N --key 8A --length-sec N [--vocal] [--seed N] | --catalog-id ID)`;
 const SEED_RANGE = 2 ** 32;
+const CATALOG_IDS = CATALOG_PRESETS.map(({ id }) => id);
 const OUTPUT_NAMES = [...STEM_NAMES, 'mix'] as const;
 
 const [, generationJobSchema] = jobRequestSchema.options;
@@ -47,7 +49,14 @@ function exitWithUsage(message: string): never {
 }
 
 async function planTrack(): Promise<TrackPlan> {
-  if (options['catalog-id']) return getCatalogPlan(options['catalog-id']);
+  const catalogId = options['catalog-id'];
+  if (catalogId) {
+    return CATALOG_IDS.includes(catalogId)
+      ? getCatalogPlan(catalogId)
+      : exitWithUsage(
+          `--catalog-id must be one of ${CATALOG_IDS.join(', ')}; got "${catalogId}"`,
+        );
+  }
   const { data: request, error } = requestSchema.safeParse({
     prompt: options.prompt,
     bpm: Number(options.bpm),

@@ -22,8 +22,7 @@ export const PITCHED_ROLES = [
 
 export type DrumRole = (typeof DRUM_ROLES)[number];
 export type PitchedRole = (typeof PITCHED_ROLES)[number];
-export type TransitionRole =
-  'snareRoll' | 'crash' | 'riser' | 'downlifter' | 'impact';
+type TransitionRole = 'snareRoll' | 'crash' | 'riser' | 'downlifter' | 'impact';
 
 /** A part's function in the arrangement, which decides when it plays and how it is mixed. */
 export type Role = DrumRole | PitchedRole | TransitionRole | 'tapeHiss';

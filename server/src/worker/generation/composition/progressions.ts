@@ -9,12 +9,15 @@ export type HarmonicStyle = 'changes' | 'vamp';
 
 type ProgressionGroup = 'bright' | 'smooth' | 'vamp';
 
-/** Each starts on the tonic, so that the key is unambiguous, and omits the diminished chord. */
+/**
+ * Each starts on the tonic and omits the diminished chord. A minor one spends at least half its
+ * time on the tonic; with less, it is heard in the relative major key.
+ */
 // prettier-ignore
 const PROGRESSIONS: Record<MusicalKey['mode'], Record<ProgressionGroup, readonly Progression[]>> = {
   minor: {
-    bright: [[1, 6, 7, 1], [1, 1, 6, 7], [1, 3, 4, 5], [1, 7, 6, 5]],
-    smooth: [[1, 4, 1, 5], [1, 6, 4, 5], [1, 4, 6, 5], [1, 1, 4, 5], [1, 5, 4, 1]],
+    bright: [[1, 6, 7, 1], [1, 1, 6, 7], [1, 3, 4, 1], [1, 7, 1, 5]],
+    smooth: [[1, 4, 1, 5], [1, 6, 5, 1], [1, 4, 5, 1], [1, 1, 4, 5], [1, 5, 4, 1]],
     vamp:   [[1, 1, 1, 4], [1, 1, 6, 5], [1, 1, 1, 7], [1, 6, 1, 5], [1, 1, 1, 5]],
   },
   major: {

@@ -79,7 +79,7 @@ export const HIP_HOP = {
   ],
   kits: {
     breakbeat: {
-      kick: KICKS.acoustic,
+      kick: KICKS.round,
       snare: SNARES.loose,
       clap: CLAPS.hand,
       rim: PERCUSSION.sideStick,
@@ -92,7 +92,7 @@ export const HIP_HOP = {
       tom: PERCUSSION.tom,
     },
     soft: {
-      kick: KICKS.round,
+      kick: KICKS.acoustic,
       snare: SNARES.soft,
       clap: CLAPS.fingerSnap,
       rim: PERCUSSION.sideStick,

@@ -61,7 +61,7 @@ export interface SoundFontDrumSound {
   lengthSec: number;
 }
 
-export interface SampleSound {
+interface SampleSound {
   type: 'sample';
   name: string;
   lengthSec: number;

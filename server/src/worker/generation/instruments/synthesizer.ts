@@ -25,7 +25,7 @@ const VIBRATO_HZ = 5.5;
 const VIBRATO_FADE_SEC = 0.4;
 const SOFT_NOTE_OCTAVES = -0.5;
 
-export interface SynthSettings {
+interface SynthSettings {
   stepSec: number;
   brightnessOctaves: number;
   /** Decides the start phases of detuned oscillators. */

@@ -14,7 +14,7 @@ export interface Clip {
 }
 
 /** A block of a stem, with the mono inputs of its effects. */
-export interface Bus {
+interface Bus {
   startFrame: number;
   pcm: StereoPcm;
   reverbInput: Float32Array;

@@ -35,7 +35,7 @@ const BASS_SIDECHAIN_RELEASE_SEC = 0.11;
 const MELODY_SIDECHAIN_RELEASE_STEPS = 1.8;
 const FADE_OUT_SEC = 0.05;
 
-export interface Mix {
+interface Mix {
   spec: TrackSpec;
   score: Score;
   clips: StemRecord<Clip[]>;

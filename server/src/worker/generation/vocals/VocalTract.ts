@@ -16,10 +16,10 @@ const POWER_FLOOR = 1e-12;
 const MIRRORED_BAND_HZ = { low: 5200, high: 6800 };
 const HIGH_BAND_DECAY_HZ = 6000;
 /** The equalization of a close microphone: no rumble, and a shelf that lifts the consonants. */
-const LOW_CUT_HZ = 90;
+const LOW_CUT_HZ = 135;
 const PRESENCE_SHELF = { frequencyHz: 2600, gain: 2.6 };
 
-export interface TractFrame {
+interface TractFrame {
   /** The minimum-phase frequency response, packed as by `RealFft`. */
   response: Float32Array;
   /** The output level for a white excitation of unit power. */

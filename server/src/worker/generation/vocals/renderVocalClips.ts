@@ -1,11 +1,11 @@
 import { convertDbToGain } from '../../pcm.js';
-import { memoize } from '../memoize.js';
-import type { Clip } from '../mixing/clip.js';
 import {
   getEndStep,
   type VocalLayer,
   type VocalLine,
 } from '../composition/score.js';
+import { memoize } from '../memoize.js';
+import type { Clip } from '../mixing/clip.js';
 import type { Random } from '../random.js';
 import type { Delivery } from '../style/style.js';
 import { convertSecToFrames, getStepSec } from '../timing.js';
