@@ -14,7 +14,7 @@ test('MIX syncs deck B, starts it at its mark on a bar, and crossfades over eigh
 }) => {
   const barLengthAMs = 2000;
   const barLengthBMs = 240_000 / 126;
-  const marks = [{ name: 'drop', positionMs: 21 * barLengthBMs }];
+  const marks = [{ name: 'drop', positionMs: Math.round(2 * barLengthBMs) }];
   await openConsole(page, { A: { bpm: 120 }, B: { bpm: 126, marks } });
   await tapControl(page, 'Play deck A');
 
@@ -26,7 +26,7 @@ test('MIX syncs deck B, starts it at its mark on a bar, and crossfades over eigh
       getDrawnPositionsMs(page),
       getControl(page, 'Crossfader').getAttribute('aria-valuenow'),
     ]);
-    const elapsedBars = positionBMs / barLengthBMs - 21;
+    const elapsedBars = positionBMs / barLengthBMs - 2;
     const offsetBars = elapsedBars - positionAMs / barLengthAMs;
     expect(elapsedBars).toBeGreaterThan(2);
     expect(Math.abs(offsetBars - Math.round(offsetBars))).toBeLessThan(0.005);

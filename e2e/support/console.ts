@@ -2,6 +2,9 @@ import { createAccount, LANDSCAPE_VIEWPORT, pressButton, signIn } from './app';
 import { getTrackRow, selectTab } from './library';
 import { expect } from './test';
 
+/** Downloading is most of a test's cost, so the tracks are short. */
+const FIXTURE_DURATION_MS = 40_000;
+
 export function getControl(page, label) {
   return page.getByLabel(label, { exact: true }).first();
 }
@@ -48,7 +51,7 @@ export async function openConsole(
   for (const [deckId, fields] of decks) {
     await account.sendRequest('POST', '/dev/tracks', {
       title: `Fixture ${deckId}`,
-      durationMs: 180_000,
+      durationMs: FIXTURE_DURATION_MS,
       ...fields,
     });
   }

@@ -12,7 +12,8 @@ const SAMPLE_RATE = 48_000;
 const WINDOW_FRAMES = 9600;
 /** Longer than a beat, because the drums sound only on the beat. */
 const CAPTURE_FRAMES = 3 * WINDOW_FRAMES;
-const AUDIBLE_AMPLITUDE = 0.003;
+/** About 20 dB below a stem at the default master level. */
+const AUDIBLE_AMPLITUDE = 0.008;
 
 /** Returns the largest Hann-windowed DFT magnitude at `frequencyHz` over half-overlapping windows. */
 function measureToneAmplitude(samples, frequencyHz) {
