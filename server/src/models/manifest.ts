@@ -22,7 +22,7 @@ export const manifestSchema = z
     guardFrameCount: z.int().nonnegative(),
     loudnessGainDb: z.number().meta({
       description:
-        'Gain that brings the sum of the decoded stems to -14 LUFS; at most 12 dB.',
+        'Gain that brings the sum of the decoded stems to -14 LUFS. It is at most 12 dB, and keeps the peak of that sum within full scale.',
     }),
     peaksPerSecond: z.int().positive(),
     peaks: packageFileSchema.describe(

@@ -29,6 +29,10 @@ export class LevelMeter {
     this.frameCount += left.length;
   }
 
+  getPeak(): number {
+    return this.peaks.reduce((maxPeak, peak) => Math.max(maxPeak, peak), 0);
+  }
+
   getRms(): number {
     return Math.sqrt(this.sumOfSquares / (2 * this.frameCount));
   }

@@ -1,5 +1,5 @@
 import { mapStems, STEM_NAMES, type StemRecord } from '../../models/stems.js';
-import { convertDbToGain, type StemPcm } from '../pcm.js';
+import { convertDbToGain, type StemPcm, type StereoPcm } from '../pcm.js';
 import { LevelMeter } from './LevelMeter.js';
 import { LoudnessMeter } from './LoudnessMeter.js';
 import { HEADROOM_GAIN_DB } from './packageFormat.js';
@@ -11,11 +11,14 @@ const FULL_SCALE_BYTE = 255;
 /** Measures stems as a client will decode them, that is, after the headroom gain. */
 export class StemMeter {
   private readonly levelMeters = mapStems(() => new LevelMeter());
+  private readonly mixtureMeter = new LevelMeter();
   private readonly loudnessMeter = new LoudnessMeter();
 
   write(stems: StemPcm): void {
     for (const stem of STEM_NAMES) this.levelMeters[stem].write(stems[stem]);
-    this.loudnessMeter.write([mixChannel(stems, 0), mixChannel(stems, 1)]);
+    const mixture: StereoPcm = [mixChannel(stems, 0), mixChannel(stems, 1)];
+    this.mixtureMeter.write(mixture);
+    this.loudnessMeter.write(mixture);
   }
 
   getPeakBytes(): Uint8Array {
@@ -34,7 +37,9 @@ export class StemMeter {
     const loudnessLufs = this.loudnessMeter.getLoudnessLufs();
     if (loudnessLufs === null) return 0;
     const gainDb = TARGET_LOUDNESS_LUFS - (loudnessLufs + HEADROOM_GAIN_DB);
-    return Math.min(gainDb, MAX_LOUDNESS_GAIN_DB);
+    const peakDb =
+      20 * Math.log10(this.mixtureMeter.getPeak()) + HEADROOM_GAIN_DB;
+    return Math.min(gainDb, -peakDb, MAX_LOUDNESS_GAIN_DB);
   }
 
   getStemLevels(): StemRecord<number> {

@@ -154,6 +154,16 @@ it.each([
   expect(manifest.loudnessGainDb).toBeCloseTo(expectedGainDb, 1);
 });
 
+it("limits the loudness gain so that the mixture's peak stays at full scale", async () => {
+  const stems = createToneStems({ vocal: 0.05 }, 1);
+  stems.drums[0][0] = 0.5;
+  stems.bass[0][0] = 0.5;
+
+  const { manifest } = await packageStems(stems);
+
+  expect(manifest.loudnessGainDb).toBeCloseTo(3, 1);
+});
+
 it('reports stem levels relative to the loudest stem', async () => {
   const { stemLevels } = await packageStems(
     createToneStems({ drums: 0.5, bass: 0.25, melody: 0.125 }, 1),
