@@ -1,4 +1,4 @@
-import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, utimes, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { createTemporaryDirectory } from '../../../../test/support/files.js';
@@ -48,4 +48,17 @@ it('caches nothing when optimization fails midway', async () => {
 
   await expect(loadThroughCache('weights')).rejects.toThrow('ENOSPC');
   expect(await readdir(cacheDirectory)).toEqual([]);
+});
+
+it("removes a killed worker's partial entry and keeps a running worker's", async () => {
+  await mkdir(path.join(cacheDirectory, 'partial-killed'), { recursive: true });
+  await utimes(path.join(cacheDirectory, 'partial-killed'), 0, 0);
+  await mkdir(path.join(cacheDirectory, 'partial-running'));
+
+  await loadThroughCache('weights');
+
+  expect((await readdir(cacheDirectory)).sort()).toEqual([
+    expect.stringMatching(/\.onnx$/),
+    'partial-running',
+  ]);
 });
