@@ -12,17 +12,17 @@ const OPERATIONS = Object.entries(paths).flatMap(([path, methods]) =>
 );
 
 it('reports health without a token', async () => {
-  const { guest } = await startTestServer();
+  const { anonymousClient } = await startTestServer();
 
-  expect(await guest.get('/health')).toEqual({ status: 'ok' });
+  expect(await anonymousClient.get('/health')).toEqual({ status: 'ok' });
 });
 
 it('requires a token on every route except health and sign-in', async () => {
-  const { guest } = await startTestServer();
+  const { anonymousClient } = await startTestServer();
 
   const publicPaths = [];
   for (const { method, path } of OPERATIONS) {
-    const { body } = await guest.request(method, path);
+    const { body } = await anonymousClient.request(method, path);
     if (body.code !== 'unauthorized') publicPaths.push(path);
   }
 
@@ -90,17 +90,17 @@ it("lists none of another user's tracks, jobs or ledger entries", async () => {
 });
 
 it('uses the error format for an unknown route', async () => {
-  const { guest } = await startTestServer();
+  const { anonymousClient } = await startTestServer();
 
-  expect(await guest.request('GET', '/missing')).toEqual(
+  expect(await anonymousClient.request('GET', '/missing')).toEqual(
     matchError(404, 'not_found'),
   );
 });
 
 it('uses the error format for malformed JSON', async () => {
-  const { guest } = await startTestServer();
+  const { anonymousClient } = await startTestServer();
 
-  const response = await guest.request(
+  const response = await anonymousClient.request(
     'POST',
     '/auth/sign-in',
     Buffer.from('{"email":'),

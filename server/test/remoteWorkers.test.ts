@@ -10,17 +10,17 @@ import { createTemporaryDirectory, listMediaEntries } from './support/files.js';
 import { isProcessRunning, spawnEntry } from './support/processes.js';
 import { startTestServer } from './support/testServer.js';
 import { waitUntil } from './support/waitUntil.js';
-import { WorkerScript } from './support/WorkerScript.js';
+import { FaultInjector } from './support/FaultInjector.js';
 
 const redisUrl = process.env.TEST_REDIS_URL;
 
 function startRemoteWorker() {
-  const script = new WorkerScript(createTemporaryDirectory());
+  const faultInjector = new FaultInjector(createTemporaryDirectory());
   const { kill } = spawnEntry('test/support/entries/remoteWorker.ts', {
     REDIS_URL: redisUrl,
-    SCRIPT_DIRECTORY: script.directory,
+    FAULT_DIRECTORY: faultInjector.directory,
   });
-  return { script, kill };
+  return { faultInjector, kill };
 }
 
 async function startJobsOnPausedWorker() {
@@ -31,7 +31,7 @@ async function startJobsOnPausedWorker() {
   return {
     server,
     worker,
-    ...(await startPausedJobs(server, worker.script, 'rendering')),
+    ...(await startPausedJobs(server, worker.faultInjector, 'rendering')),
   };
 }
 

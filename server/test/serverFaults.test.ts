@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { JOB_STAGES } from '../src/jobs/schemas.js';
+import { TASK_STAGES } from '../src/worker/task.js';
 import { createClient, matchError } from './support/ApiClient.js';
 import {
   assertBothJobsDone,
@@ -9,24 +9,28 @@ import {
 } from './support/faultAssertions.js';
 import { listMediaEntries } from './support/files.js';
 import { isProcessRunning, startServerProcess } from './support/processes.js';
-import { WorkerScript } from './support/WorkerScript.js';
+import { FaultInjector } from './support/FaultInjector.js';
 
 /** Blocks of 512 or 1024 bytes. A longer write fails partway, as on a full disk, without a mount. */
 const FILE_SIZE_LIMIT = '16384';
 
 async function startFaultServer(options?) {
   const server = await startServerProcess(options);
-  return { server, script: new WorkerScript(server.dataDirectory) };
+  return { server, faultInjector: new FaultInjector(server.dataDirectory) };
 }
 
 it(
   'finishes jobs after the server is killed at each stage',
   { timeout: 300_000 },
   async () => {
-    const { server, script } = await startFaultServer();
+    const { server, faultInjector } = await startFaultServer();
 
-    for (const stage of JOB_STAGES) {
-      const { client, jobs } = await startPausedJobs(server, script, stage);
+    for (const stage of TASK_STAGES) {
+      const { client, jobs } = await startPausedJobs(
+        server,
+        faultInjector,
+        stage,
+      );
       await server.kill('SIGKILL');
       await server.start();
 
@@ -37,10 +41,10 @@ it(
 );
 
 it('shuts down cleanly on SIGTERM and finishes the jobs after a restart', async () => {
-  const { server, script } = await startFaultServer();
+  const { server, faultInjector } = await startFaultServer();
   const { client, jobs, workerPids } = await startPausedJobs(
     server,
-    script,
+    faultInjector,
     'decoding',
   );
 
@@ -68,11 +72,11 @@ it('refuses an upload that does not fit on the disk, and keeps nothing', async (
 });
 
 it('refunds jobs whose output does not fit on the disk', async () => {
-  const { server, script } = await startFaultServer({
+  const { server, faultInjector } = await startFaultServer({
     fileSizeLimit: FILE_SIZE_LIMIT,
   });
   const client = await createClient(server, { credits: 10 });
-  script.setFault('fillDisk', 'packaging');
+  faultInjector.setFault('fillDisk', 'packaging');
 
   await assertBothJobsRefunded(
     client,

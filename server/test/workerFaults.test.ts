@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import * as schema from '../src/db/schema.js';
-import { JOB_STAGES } from '../src/jobs/schemas.js';
+import { TASK_STAGES } from '../src/worker/task.js';
 import { createClient } from './support/ApiClient.js';
 import { encodeSilence } from './support/audio.js';
 import {
@@ -12,27 +12,27 @@ import {
 import { createTemporaryDirectory, listMediaEntries } from './support/files.js';
 import { isProcessRunning } from './support/processes.js';
 import { startTestServer, waitForReadyTracks } from './support/testServer.js';
-import { WorkerScript } from './support/WorkerScript.js';
+import { FaultInjector } from './support/FaultInjector.js';
 
 async function startServerWithWorkers(environment = {}) {
-  const script = new WorkerScript(createTemporaryDirectory());
+  const faultInjector = new FaultInjector(createTemporaryDirectory());
   const server = await startTestServer({
-    dispatcher: script.createDispatcher(),
+    dispatcher: faultInjector.createDispatcher(),
     environment,
   });
-  return { script, server };
+  return { faultInjector, server };
 }
 
 it(
   'finishes jobs whose workers are killed at each stage',
   { timeout: 300_000 },
   async () => {
-    const { script, server } = await startServerWithWorkers();
+    const { faultInjector, server } = await startServerWithWorkers();
 
-    for (const stage of JOB_STAGES) {
+    for (const stage of TASK_STAGES) {
       const { client, jobs, workerPids } = await startPausedJobs(
         server,
-        script,
+        faultInjector,
         stage,
       );
       workerPids.forEach(pid => process.kill(pid, 'SIGKILL'));
@@ -44,9 +44,9 @@ it(
 );
 
 it('refunds jobs that crash their workers three times', async () => {
-  const { script, server } = await startServerWithWorkers();
+  const { faultInjector, server } = await startServerWithWorkers();
   const client = await createClient(server, { credits: 10 });
-  script.setFault('crash', 'decoding');
+  faultInjector.setFault('crash', 'decoding');
 
   await assertBothJobsRefunded(
     client,
@@ -54,15 +54,15 @@ it('refunds jobs that crash their workers three times', async () => {
     'job_failed',
   );
 
-  expect(script.listFaultedPids()).toHaveLength(2 * 3);
+  expect(faultInjector.listFaultedPids()).toHaveLength(2 * 3);
 });
 
 it('times out hung jobs and kills their workers', async () => {
-  const { script, server } = await startServerWithWorkers({
+  const { faultInjector, server } = await startServerWithWorkers({
     JOB_TIMEOUT_MS: '4000',
   });
   const client = await createClient(server, { credits: 10 });
-  script.setFault('block', 'decoding');
+  faultInjector.setFault('block', 'decoding');
 
   await assertBothJobsRefunded(
     client,
@@ -70,14 +70,14 @@ it('times out hung jobs and kills their workers', async () => {
     'job_timeout',
   );
 
-  expect(script.listFaultedPids().filter(isProcessRunning)).toEqual([]);
+  expect(faultInjector.listFaultedPids().filter(isProcessRunning)).toEqual([]);
 });
 
 it('leaves no row, file or worker when an account is deleted during its jobs', async () => {
-  const { script, server } = await startServerWithWorkers();
+  const { faultInjector, server } = await startServerWithWorkers();
   const { client, jobs, workerPids } = await startPausedJobs(
     server,
-    script,
+    faultInjector,
     'packaging',
   );
   await client.saveEdits(jobs.separation.trackId, { title: 'Edited' });

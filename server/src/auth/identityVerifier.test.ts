@@ -44,8 +44,11 @@ function signToken(claims, key = privateKey) {
   return new SignJWT(claims).setProtectedHeader({ alg: 'RS256' }).sign(key);
 }
 
-function signIn({ guest }, identityToken, provider = 'apple') {
-  return guest.request('POST', '/auth/platform', { provider, identityToken });
+function signIn({ anonymousClient }, identityToken, provider = 'apple') {
+  return anonymousClient.request('POST', '/auth/platform', {
+    provider,
+    identityToken,
+  });
 }
 
 it.each([
@@ -135,7 +138,7 @@ it('sends no password reset code to a platform account', async () => {
   const server = await startPlatformServer();
   await signIn(server, await signToken(APPLE_CLAIMS));
 
-  await server.guest.post('/auth/password-reset', {
+  await server.anonymousClient.post('/auth/password-reset', {
     email: APPLE_CLAIMS.email,
   });
 

@@ -8,8 +8,8 @@ import {
 const email = 'dj@example.com';
 const INVALID_CODE_ERROR = matchError(400, 'invalid_reset_code');
 
-async function requestCode({ guest, mailer }) {
-  await guest.post('/auth/password-reset', { email });
+async function requestCode({ anonymousClient, mailer }) {
+  await anonymousClient.post('/auth/password-reset', { email });
   return /\d{8}/.exec(mailer.findLastMessage(email).text)[0];
 }
 
@@ -22,8 +22,8 @@ async function startReset() {
   return { server, client, code: await requestCode(server) };
 }
 
-function confirmReset({ guest }, code, fields = {}) {
-  return guest.request('POST', '/auth/password-reset/confirm', {
+function confirmReset({ anonymousClient }, code, fields = {}) {
+  return anonymousClient.request('POST', '/auth/password-reset/confirm', {
     email,
     code,
     password: 'new password',
@@ -34,7 +34,10 @@ function confirmReset({ guest }, code, fields = {}) {
 it('replaces the password', async () => {
   const { server, code } = await startReset();
   const signIn = password =>
-    server.guest.request('POST', '/auth/sign-in', { email, password });
+    server.anonymousClient.request('POST', '/auth/sign-in', {
+      email,
+      password,
+    });
 
   await confirmReset(server, code);
 
@@ -99,9 +102,9 @@ it("refuses another account's code", async () => {
 });
 
 it('succeeds without sending mail for an unknown address', async () => {
-  const { guest, mailer } = await startTestServer();
+  const { anonymousClient, mailer } = await startTestServer();
 
-  await guest.post('/auth/password-reset', { email });
+  await anonymousClient.post('/auth/password-reset', { email });
 
   expect(mailer.findLastMessage(email)).toBeUndefined();
 });

@@ -32,7 +32,7 @@ it('ignores the case and surrounding spaces of an e-mail address', async () => {
   const server = await startTestServer();
   const { userId } = await createClient(server, CREDENTIALS);
 
-  const { user } = await server.guest.post('/auth/sign-in', {
+  const { user } = await server.anonymousClient.post('/auth/sign-in', {
     ...CREDENTIALS,
     email: ' DJ@Example.com ',
   });
@@ -47,7 +47,7 @@ it('accepts a password in either Unicode composition', async () => {
     password: 'caf\u00e9 au lait',
   });
 
-  const { user } = await server.guest.post('/auth/sign-in', {
+  const { user } = await server.anonymousClient.post('/auth/sign-in', {
     ...CREDENTIALS,
     password: 'cafe\u0301 au lait',
   });
@@ -56,10 +56,12 @@ it('accepts a password in either Unicode composition', async () => {
 });
 
 it('creates one account from concurrent sign-ups with one address', async () => {
-  const { guest } = await startTestServer();
+  const { anonymousClient } = await startTestServer();
 
   const responses = await Promise.all(
-    [1, 2].map(() => guest.request('POST', '/auth/sign-up', CREDENTIALS)),
+    [1, 2].map(() =>
+      anonymousClient.request('POST', '/auth/sign-up', CREDENTIALS),
+    ),
   );
 
   expect(responses.filter(({ status }) => status !== 201)).toEqual([
@@ -70,10 +72,10 @@ it('creates one account from concurrent sign-ups with one address', async () => 
 it.each([{ email: 'dj@' }, { password: '1234567' }])(
   'refuses a sign-up with %o',
   async fields => {
-    const { guest } = await startTestServer();
+    const { anonymousClient } = await startTestServer();
 
     expect(
-      await guest.request('POST', '/auth/sign-up', {
+      await anonymousClient.request('POST', '/auth/sign-up', {
         ...CREDENTIALS,
         ...fields,
       }),
@@ -88,7 +90,7 @@ it.each([{ password: 'wrong horse' }, { email: 'other@example.com' }])(
     await createClient(server, CREDENTIALS);
 
     expect(
-      await server.guest.request('POST', '/auth/sign-in', {
+      await server.anonymousClient.request('POST', '/auth/sign-in', {
         ...CREDENTIALS,
         ...fields,
       }),
@@ -114,7 +116,10 @@ it('stores only hashes of the password and the token', async () => {
 it('revokes only the token that signs out', async () => {
   const server = await startTestServer();
   const firstDevice = await createClient(server, CREDENTIALS);
-  const { token } = await server.guest.post('/auth/sign-in', CREDENTIALS);
+  const { token } = await server.anonymousClient.post(
+    '/auth/sign-in',
+    CREDENTIALS,
+  );
 
   await firstDevice.post('/auth/sign-out');
 
@@ -143,10 +148,10 @@ it('rate-limits the auth routes and no others', async () => {
     environment: { AUTH_RATE_LIMIT: '2' },
   });
   const client = await createClient(server, CREDENTIALS);
-  await server.guest.post('/auth/sign-in', CREDENTIALS);
+  await server.anonymousClient.post('/auth/sign-in', CREDENTIALS);
 
   expect(
-    await server.guest.request('POST', '/auth/sign-in', CREDENTIALS),
+    await server.anonymousClient.request('POST', '/auth/sign-in', CREDENTIALS),
   ).toEqual(matchError(429, 'rate_limited'));
   expect((await client.request('GET', '/me')).status).toBe(200);
 });

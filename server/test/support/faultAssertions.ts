@@ -12,17 +12,17 @@ export async function startBothJobs(client) {
 }
 
 /** Starts both jobs for a new user, and waits until their workers pause at `stage`. Later tasks run normally. */
-export async function startPausedJobs(server, script, stage) {
+export async function startPausedJobs(server, faultInjector, stage) {
   const client = await createClient(server, { credits: 10 });
-  const earlierPidCount = script.listFaultedPids().length;
-  script.setFault('pause', stage);
+  const earlierPidCount = faultInjector.listFaultedPids().length;
+  faultInjector.setFault('pause', stage);
   const jobs = await startBothJobs(client);
   const workerPids = await waitUntil(() => {
-    const pids = script.listFaultedPids().slice(earlierPidCount);
+    const pids = faultInjector.listFaultedPids().slice(earlierPidCount);
     expect(pids).toHaveLength(2);
     return pids;
   });
-  script.clearFault();
+  faultInjector.clearFault();
   return { client, jobs, workerPids };
 }
 

@@ -46,7 +46,7 @@ export async function startTestServer({
     },
   };
   onTestFinished(() => server.close());
-  return Object.assign(server, { guest: new ApiClient(server) });
+  return Object.assign(server, { anonymousClient: new ApiClient(server) });
 }
 
 export function waitForReadyTracks(client) {

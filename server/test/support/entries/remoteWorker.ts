@@ -1,14 +1,14 @@
-// A remote worker with scripted tasks and a short lock, so that its crash is detected quickly.
+// A remote worker with injected faults and a short lock, so that its crash is detected quickly.
 import { pino } from 'pino';
 import { RedisTaskConsumer } from '../../../src/jobs/dispatch/RedisTaskConsumer.js';
 import { runUntilSignal } from '../../../src/shutdown.js';
-import { WorkerScript } from '../WorkerScript.js';
+import { FaultInjector } from '../FaultInjector.js';
 
 const logger = pino();
 const consumer = new RedisTaskConsumer({
   redisUrl: process.env.REDIS_URL,
   lockDurationMs: 3000,
-  dispatcher: new WorkerScript(process.env.SCRIPT_DIRECTORY).createDispatcher(),
+  dispatcher: new FaultInjector(process.env.FAULT_DIRECTORY).createDispatcher(),
   logger,
 });
 await runUntilSignal(consumer, logger);

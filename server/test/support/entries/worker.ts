@@ -1,9 +1,9 @@
-// A worker process with the real protocol, fixture tasks and scripted faults.
+// A worker process with the real protocol, fixture tasks and injected faults.
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { runFixtureTask } from '../../../dev/fakes/fixtureTask.js';
 import { serveTasks } from '../../../src/worker/protocol.js';
-import { WorkerScript } from '../WorkerScript.js';
+import { FaultInjector } from '../FaultInjector.js';
 
 const FAULTS = {
   pause: () => new Promise(() => {}),
@@ -20,13 +20,13 @@ const FAULTS = {
 // A write past the file size limit must fail, as on a full disk, instead of killing the process.
 process.on('SIGXFSZ', () => {});
 
-const script = new WorkerScript(process.argv[2]);
+const faultInjector = new FaultInjector(process.argv[2]);
 
 serveTasks((task, reporter) =>
   runFixtureTask(task, reporter, async stage => {
-    const action = script.getFaultAction(stage);
+    const action = faultInjector.getFaultAction(stage);
     if (!action) return;
-    script.recordFaultedPid();
+    faultInjector.recordFaultedPid();
     await FAULTS[action](task);
   }),
 );

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { LocalDispatcher } from '../../src/jobs/dispatch/LocalDispatcher.js';
 
 /** Files through which a test tells worker processes how to fail, and learns which ones did. */
-export class WorkerScript {
+export class FaultInjector {
   constructor(readonly directory) {}
 
   /** `action` is pause, block, crash or fillDisk. */
