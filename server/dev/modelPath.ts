@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
-import type { ModelSettings } from '../src/worker/separation/separateMixture.js';
+import type { ModelSettings } from '../src/worker/task.js';
 
 /** These weights are licensed for personal and research use only; see docs/separation.md. */
 export const DEVELOPMENT_MODEL_PATH = fileURLToPath(

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { z } from 'zod';
-import type { WorkerSettings } from './worker/protocol.js';
+import type { ModelSettings } from './worker/task.js';
 
 const countSchema = z.coerce.number().int().nonnegative();
 const pathSchema = z.string().transform(value => path.resolve(value));
@@ -61,7 +61,7 @@ export function getMediaDirectory(config: Config): string {
   return path.join(config.DATA_DIRECTORY, 'media');
 }
 
-export function getWorkerSettings(config: Config): WorkerSettings {
+export function getModelSettings(config: Config): ModelSettings {
   if (!config.SEPARATION_MODEL_PATH) {
     throw new Error(
       'SEPARATION_MODEL_PATH is required on a machine that runs jobs',

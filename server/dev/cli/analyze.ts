@@ -1,9 +1,10 @@
-import { basename, resolve } from 'node:path';
+import { basename } from 'node:path';
 import { MixtureAnalyzer } from '../../src/worker/analysis/MixtureAnalyzer.js';
 import { streamAudioFile } from '../../src/worker/decoding/decodeAudioFile.js';
 import { UPLOAD_FORMATS } from '../../src/worker/decoding/ffmpeg.js';
 import { readTags } from '../../src/worker/decoding/readTags.js';
 import { SAMPLE_RATE } from '../../src/worker/pcm.js';
+import { resolveArgumentPath } from './resolveArgumentPath.js';
 
 const FORMATS = [...UPLOAD_FORMATS, 'ogg'];
 
@@ -30,9 +31,8 @@ if (paths.length === 0) {
   process.exit(2);
 }
 for (const path of paths) {
-  // npm runs scripts in the package's directory; INIT_CWD is the caller's.
-  const result = await analyzeFile(
-    resolve(process.env.INIT_CWD ?? '', path),
-  ).catch((error: Error) => ({ error: error.message }));
+  const result = await analyzeFile(resolveArgumentPath(path)).catch(
+    (error: Error) => ({ error: error.message }),
+  );
   console.log(JSON.stringify(result));
 }

@@ -1,5 +1,5 @@
 import { mkdir } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { STEM_NAMES } from '../../src/models/stems.js';
 import { streamAudioFile } from '../../src/worker/decoding/decodeAudioFile.js';
@@ -7,6 +7,7 @@ import { probeAudioFile } from '../../src/worker/decoding/probeAudioFile.js';
 import { separateMixture } from '../../src/worker/separation/separateMixture.js';
 import { InvalidInputError } from '../../src/worker/task.js';
 import { DEVELOPMENT_MODEL_SETTINGS } from '../modelPath.js';
+import { resolveArgumentPath } from './resolveArgumentPath.js';
 import { WavWriter } from './WavWriter.js';
 
 async function separateFile(
@@ -37,10 +38,7 @@ if (positionals.length !== 2) {
   console.error('Usage: npm run separate -- FILE OUTPUT_DIRECTORY');
   process.exit(2);
 }
-// npm runs a script in the package's directory, and gives the caller's in INIT_CWD.
-const [path, directory] = positionals.map(argument =>
-  resolve(process.env.INIT_CWD ?? '', argument),
-);
+const [path, directory] = positionals.map(resolveArgumentPath);
 try {
   await separateFile(path, directory);
 } catch (error) {

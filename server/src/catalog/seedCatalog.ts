@@ -13,26 +13,19 @@ function queueCatalogTrack(
   preset: CatalogPreset,
   catalogIndex: number,
 ): void {
-  const {
-    id,
-    source,
-    title,
-    artist,
-    genre,
-    bpm,
-    key,
-    isVocal,
-    pairId,
-    durationMs,
-  } = preset;
-  const listing = { source, title, artist, genre, pairId, catalogIndex };
+  const { id } = preset;
   const columns = {
-    ...listing,
-    bpm,
-    key,
-    isVocal,
-    durationMs,
+    source: preset.source,
     status: 'rendering',
+    title: preset.title,
+    artist: preset.artist,
+    genre: preset.genre,
+    durationMs: preset.durationMs,
+    bpm: preset.bpm,
+    key: preset.key,
+    isVocal: preset.isVocal,
+    pairId: preset.pairId,
+    catalogIndex,
   } as const;
   database.transaction(() => {
     database

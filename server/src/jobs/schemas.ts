@@ -1,15 +1,10 @@
 import { z } from 'zod';
 import { errorCodeSchema } from '../models/errorCode.js';
 import { camelotKeySchema, trackIdSchema } from '../tracks/schemas.js';
+import { TASK_STAGES } from '../worker/task.js';
 
 export const JOB_TYPES = ['separate', 'generate'] as const;
 const JOB_STATUSES = ['queued', 'running', 'done', 'failed'] as const;
-export const JOB_STAGES = [
-  'decoding',
-  'analyzing',
-  'rendering',
-  'packaging',
-] as const;
 
 const generationParamsSchema = z
   .object({
@@ -55,7 +50,7 @@ export const jobSchema = z
     type: z.enum(JOB_TYPES).meta({ id: 'JobType' }),
     trackId: z.string(),
     status: z.enum(JOB_STATUSES).meta({ id: 'JobStatus' }),
-    stage: z.union([z.enum(JOB_STAGES).meta({ id: 'JobStage' }), z.null()]),
+    stage: z.union([z.enum(TASK_STAGES).meta({ id: 'JobStage' }), z.null()]),
     progress: z.number().min(0).max(1),
     creditCost: z.int(),
     error: z.union([errorCodeSchema, z.null()]),

@@ -23,19 +23,3 @@ export function parseCamelotKey(key: CamelotKey): MusicalKey {
     (FIRST_TONIC_PITCH_CLASS[mode] + fifthCount * FIFTH_SEMITONES) % 12;
   return { tonicPitchClass, mode };
 }
-
-export function formatCamelotKey({
-  tonicPitchClass,
-  mode,
-}: MusicalKey): CamelotKey {
-  const key = CAMELOT_KEYS.find(candidate => {
-    const parsed = parseCamelotKey(candidate);
-    return parsed.mode === mode && parsed.tonicPitchClass === tonicPitchClass;
-  });
-  if (!key) {
-    throw new RangeError(
-      `tonicPitchClass must be an integer from 0 to 11, got ${tonicPitchClass}`,
-    );
-  }
-  return key;
-}

@@ -1,6 +1,7 @@
-import { serveTasks, type WorkerSettings } from './protocol.js';
+import { serveTasks } from './protocol.js';
+import type { ModelSettings } from './task.js';
 
-const settings: WorkerSettings = JSON.parse(process.argv[2]);
+const settings: ModelSettings = JSON.parse(process.argv[2]);
 
 // A process serves one job type, so it loads only that type's libraries.
 serveTasks(async (task, reporter) => {

@@ -8,13 +8,6 @@ import {
   type TrackMetadata,
 } from './task.js';
 
-/** Passed to the worker process as JSON in its first argument. */
-export interface WorkerSettings {
-  modelPath: string;
-  cacheDirectory: string;
-  threadCount: number;
-}
-
 export type TaskUpdate =
   | { type: 'progress'; stage: TaskStage; progress: number }
   | { type: 'metadata'; metadata: TrackMetadata };

@@ -9,6 +9,13 @@ export interface SeparationTask {
   outputDirectory: string;
 }
 
+export interface ModelSettings {
+  modelPath: string;
+  /** Holds the optimized copy of the model. Created if it is missing. */
+  cacheDirectory: string;
+  threadCount: number;
+}
+
 export interface GenerationRequest {
   prompt: string;
   bpm: number;
@@ -61,7 +68,14 @@ export interface TaskResult extends TrackMetadata {
   stemLevels: StemRecord<number>;
 }
 
-export type TaskStage = 'decoding' | 'analyzing' | 'rendering' | 'packaging';
+export const TASK_STAGES = [
+  'decoding',
+  'analyzing',
+  'rendering',
+  'packaging',
+] as const;
+
+export type TaskStage = (typeof TASK_STAGES)[number];
 
 export interface TaskReporter {
   /** `progress` covers the whole task, from 0 to 1, and never decreases. */
@@ -69,7 +83,7 @@ export interface TaskReporter {
   reportMetadata(metadata: TrackMetadata): void;
 }
 
-export type InvalidInputCode = 'unsupported_file' | 'track_too_long';
+type InvalidInputCode = 'unsupported_file' | 'track_too_long';
 
 /** The task's input is unusable, so another attempt would fail too. */
 export class InvalidInputError extends Error {

@@ -1,13 +1,13 @@
 import { fork } from 'node:child_process';
 import type { Logger } from 'pino';
-import { type Config, getWorkerSettings } from '../../config.js';
+import { type Config, getModelSettings } from '../../config.js';
 import { LocalDispatcher } from './LocalDispatcher.js';
 import { RedisDispatcher } from './RedisDispatcher.js';
 import type { TaskDispatcher } from './TaskDispatcher.js';
 
 export function createLocalDispatcher(config: Config): TaskDispatcher {
   const entryUrl = new URL(import.meta.resolve('../../worker/main.js'));
-  const settings = JSON.stringify(getWorkerSettings(config));
+  const settings = JSON.stringify(getModelSettings(config));
   return new LocalDispatcher(() => fork(entryUrl, [settings]));
 }
 

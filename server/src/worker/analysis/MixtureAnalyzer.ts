@@ -15,7 +15,7 @@ const MIN_GRID_FIT = 0.7;
 /** A downbeat that is measured this little before the first sample is on it. */
 const START_TOLERANCE_SEC = 0.006;
 
-export type MixtureAnalysis = Pick<
+type MixtureAnalysis = Pick<
   TrackMetadata,
   'bpm' | 'gridOffsetMs' | 'key' | 'isGridConfident'
 >;

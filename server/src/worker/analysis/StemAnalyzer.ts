@@ -9,7 +9,7 @@ import { detectVocal } from './vocal.js';
 /** 20 ms. */
 const BLOCK_LENGTH = 882;
 
-export type StemAnalysis = Pick<TaskResult, 'isVocal' | 'marks'>;
+type StemAnalysis = Pick<TaskResult, 'isVocal' | 'marks'>;
 
 /** Finds whether a track has vocals, and where its sections start. Keeps only each stem's power over time. */
 export class StemAnalyzer {

@@ -12,7 +12,7 @@ const EIGHTHS_PER_SEGMENT = 32;
 const SHIFT_COUNT = 64;
 const GRID_TOLERANCE_SEC = 0.015;
 
-export interface BeatPhase {
+interface BeatPhase {
   /** The time of the first beat. */
   startSec: number;
   /** The mean onset strength on the beats. */

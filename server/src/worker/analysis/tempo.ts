@@ -25,7 +25,7 @@ const MAX_SEARCH_STEP_BPM = 0.1;
 const REFINEMENT_STEP_COUNT = 8;
 const MAX_ROUNDING_DRIFT_SEC = 0.015;
 
-export interface Tempo {
+interface Tempo {
   bpm: number;
   /** The mean autocorrelation at the metrical periods: near 0 without a beat, near 1 for a drum loop. */
   pulseClarity: number;

@@ -1,6 +1,6 @@
 import { convertDbToGain, SAMPLE_RATE } from '../pcm.js';
 
-export type BiquadType = 'lowpass' | 'highpass' | 'bandpass' | 'highshelf';
+type BiquadType = 'lowpass' | 'highpass' | 'bandpass' | 'highshelf';
 
 /**
  * A second-order filter for one channel at `SAMPLE_RATE`, with Audio EQ Cookbook coefficients

@@ -12,12 +12,13 @@ import { readTags } from '../decoding/readTags.js';
 import { StemPackager } from '../packaging/StemPackager.js';
 import { SAMPLE_RATE } from '../pcm.js';
 import type {
+  ModelSettings,
   SeparationTask,
   TaskReporter,
   TaskResult,
   TrackMetadata,
 } from '../task.js';
-import { separateMixture, type ModelSettings } from './separateMixture.js';
+import { separateMixture } from './separateMixture.js';
 
 const MIXTURE_FILE_NAME = 'mixture.pcm';
 /** The share of a typical task that has elapsed when each stage starts. */

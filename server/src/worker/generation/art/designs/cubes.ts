@@ -15,7 +15,7 @@ const STACK_RADIUS = 240;
 /** A large isometric cube with blocks carved from its nearest corner. */
 export function drawCubes(random: Random, palette: Palette): string[] {
   const { dark, light, ramp, accent } = palette;
-  const [ground, ...faceColors] = random.pickItem([
+  const [backgroundColor, ...faceColors] = random.pickItem([
     [dark, light, ramp[2], ramp[1]],
     [light, ramp[2], ramp[1], dark],
     [ramp[2], light, ramp[1], dark],
@@ -38,12 +38,12 @@ export function drawCubes(random: Random, palette: Palette): string[] {
         );
       }),
   );
-  const echoes = drawRepeated(6, index =>
+  const hexagons = drawRepeated(6, index =>
     drawHexagon([CENTER, CENTER], STACK_RADIUS + 30 + 38 * index, ramp[1]),
   );
   return [
-    drawBackground(ground),
-    drawGroup({ 'fill-opacity': 0.09 }, [echoes]),
+    drawBackground(backgroundColor),
+    drawGroup({ 'fill-opacity': 0.09 }, [hexagons]),
     ...columns,
   ];
 }

@@ -19,7 +19,7 @@ const DOTS_PER_SIDE = 25;
 /** A ringed planet, shaded with a printer's dot screen. */
 export function drawHalftone(random: Random, palette: Palette): string[] {
   const { dark, light, ramp, accent } = palette;
-  const [ground, ink, ringColor] = random.pickItem([
+  const [backgroundColor, dotColor, ringColor] = random.pickItem([
     [dark, ramp[0], accent],
     [ramp[1], dark, light],
     [light, dark, ramp[1]],
@@ -28,14 +28,14 @@ export function drawHalftone(random: Random, palette: Palette): string[] {
   const planet = drawCircle([0, 0], radius, 'url(#planet)');
   return [
     defineGradient('planet', [ramp[3], ramp[2], ramp[1]]),
-    drawBackground(ground),
+    drawBackground(backgroundColor),
     drawRepeated(14, () => drawStar(random, ringColor)),
     drawAt(
       [CENTER, CENTER],
       random.pickItem([-1, 1]) * random.nextFloat(18, 38),
       [
         drawHalfRings(radius, 1, ringColor),
-        drawClipped('disc', planet, [planet, drawDotScreen(radius, ink)]),
+        drawClipped('disc', planet, [planet, drawDotScreen(radius, dotColor)]),
         drawHalfRings(radius, 0, ringColor),
       ],
     ),

@@ -25,7 +25,7 @@ interface Frond {
 /** Paper cut-outs of palm fronds in front of a sun. */
 export function drawLeaves(random: Random, palette: Palette): string[] {
   const { dark, light, ramp, accent } = palette;
-  const [ground, sun, ...colors] = random.pickItem([
+  const [backgroundColor, sunColor, ...colors] = random.pickItem([
     [light, ramp[3], ramp[2], ramp[1], dark],
     [dark, accent, ramp[0], ramp[1], ramp[3]],
     [ramp[2], light, ramp[3], ramp[1], dark],
@@ -37,12 +37,12 @@ export function drawLeaves(random: Random, palette: Palette): string[] {
     { base: [130, 660], angleDeg: -72, length: 440, color: colors[2] },
   ];
   return [
-    drawBackground(ground),
+    drawBackground(backgroundColor),
     drawRotated(random.pickItem([0, 0, 90, 270]), [
       drawCircle(
         [CENTER + random.nextFloat(0, 50), CENTER - 40],
         random.nextFloat(165, 195),
-        sun,
+        sunColor,
       ),
       ...fronds.map(frond => drawFrond(random, frond)),
     ]),

@@ -20,7 +20,7 @@ const DISC_RADIUS = 245;
 /** A record cut into strips that have slipped apart. */
 export function drawSlices(random: Random, palette: Palette): string[] {
   const { dark, light, ramp, accent } = palette;
-  const [ground, vinylColor, grooveColor] = random.pickItem([
+  const [backgroundColor, vinylColor, grooveColor] = random.pickItem([
     [dark, 'url(#ramp)', dark],
     [ramp[2], dark, ramp[1]],
     ['url(#ramp)', dark, ramp[1]],
@@ -46,7 +46,7 @@ export function drawSlices(random: Random, palette: Palette): string[] {
   });
   return [
     defineGradient('ramp', [ramp[3], ramp[2], ramp[1]]),
-    drawBackground(ground),
+    drawBackground(backgroundColor),
     drawRotated(random.pickItem([-45, -20, 0, 30, 90]), [strips]),
   ];
 }

@@ -57,7 +57,7 @@ function drawBands(random: Random, { dark, light, ramp }: Palette): string {
   let nextY = CENTER + MEDALLION_RADIUS;
   return drawRepeated(BAND_HEIGHTS.length, index => {
     const height = BAND_HEIGHTS[index];
-    const [groundColor, motifColor] = colorPairs[index];
+    const [backgroundColor, motifColor] = colorPairs[index];
     const y = nextY + SEAM_HEIGHT;
     nextY = y + height;
     const pattern = drawRepeated(CANVAS_SIZE / height, column =>
@@ -66,7 +66,7 @@ function drawBands(random: Random, { dark, light, ramp }: Palette): string {
         [fillPath(motifs[index], motifColor)],
       ),
     );
-    return drawRect([0, y], [CANVAS_SIZE, height], groundColor) + pattern;
+    return drawRect([0, y], [CANVAS_SIZE, height], backgroundColor) + pattern;
   });
 }
 

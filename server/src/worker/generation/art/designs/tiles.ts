@@ -37,12 +37,12 @@ export function drawTiles(random: Random, palette: Palette): string[] {
       random.pickItem([dark, ramp[0], ramp[1]]),
       random.pickItem([light, light, ramp[2], ramp[3], accent]),
     ];
-    const [groundColor, shapeColor] =
+    const [backgroundColor, shapeColor] =
       (column + row) % 2 === 0 ? colors : colors.toReversed();
     const center: Point = [(column + 0.5) * tileSize, (row + 0.5) * tileSize];
     return drawAt(center, 90 * random.nextInt(0, 3), [
       drawGroup({ transform: `scale(${tileSize / 2})` }, [
-        drawRect([-1, -1], [2, 2], groundColor),
+        drawRect([-1, -1], [2, 2], backgroundColor),
         fillPath(shapes[(index + row) % shapes.length], shapeColor),
       ]),
     ]);
