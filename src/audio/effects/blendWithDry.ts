@@ -1,5 +1,6 @@
 import type { AudioGraph } from '../AudioBackend';
 import { connectAll } from '../graph/connectAll';
+import { createUnscheduledGain } from '../graph/createUnscheduledGain';
 import type { GraphNode } from '../graph/nodes';
 import type { Effect } from './Effect';
 
@@ -12,7 +13,9 @@ export function blendWithDry(
   input: GraphNode,
   wetSignals: GraphNode[],
 ): Effect {
-  const dryCorrection = input.connect(graph.createGain(1 - 1 / BLEND_GAIN));
+  const dryCorrection = input.connect(
+    createUnscheduledGain(graph, 1 - 1 / BLEND_GAIN),
+  );
   return {
     sendGain: BLEND_GAIN,
     output: connectAll([dryCorrection, ...wetSignals], graph.createBus()),

@@ -1,5 +1,6 @@
 import type { AudioGraph } from '../AudioBackend';
 import { connectAll } from '../graph/connectAll';
+import { createUnscheduledGain } from '../graph/createUnscheduledGain';
 import { BUTTERWORTH_Q_DB, convertDbToGain } from '../graph/decibels';
 import type { GraphNode } from '../graph/nodes';
 import {
@@ -41,8 +42,11 @@ function addStage(
   const direct = connectAll(first, graph.createBus());
   const gain = computeDecayGain(delayFrames);
   return [
-    [direct, gain === 1 ? delay : delay.connect(graph.createGain(gain))],
-    [direct, delay.connect(graph.createGain(-gain))],
+    [
+      direct,
+      gain === 1 ? delay : delay.connect(createUnscheduledGain(graph, gain)),
+    ],
+    [direct, delay.connect(createUnscheduledGain(graph, -gain))],
   ];
 }
 

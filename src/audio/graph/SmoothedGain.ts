@@ -1,4 +1,5 @@
 import type { AudioGraph } from '../AudioBackend';
+import { createUnscheduledGain } from './createUnscheduledGain';
 import type { GainNode } from './nodes';
 import { smoothParam } from './smoothing';
 
@@ -10,7 +11,7 @@ export class SmoothedGain {
     private readonly graph: AudioGraph,
     private gain: number,
   ) {
-    this.node = graph.createGain(gain);
+    this.node = createUnscheduledGain(graph, gain);
   }
 
   setGain(gain: number): void {

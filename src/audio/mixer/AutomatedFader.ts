@@ -1,4 +1,5 @@
 import type { AudioGraph } from '../AudioBackend';
+import { createUnscheduledGain } from '../graph/createUnscheduledGain';
 import type { GainNode } from '../graph/nodes';
 import { smoothParam } from '../graph/smoothing';
 import { convertFrameToTime } from '../graph/time';
@@ -25,7 +26,7 @@ export class AutomatedFader {
     private readonly curve: FaderCurve,
     private targetPosition: number,
   ) {
-    this.node = graph.createGain(curve.computeGain(targetPosition));
+    this.node = createUnscheduledGain(graph, curve.computeGain(targetPosition));
   }
 
   getPosition(): number {
