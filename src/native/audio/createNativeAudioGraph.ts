@@ -34,12 +34,8 @@ export function createNativeAudioGraph(context: AudioContext): AudioGraph {
 
     // A shaper without a curve passes audio through, and has no parameter to evaluate per frame.
     createBus: () => context.createWaveShaper(),
-    createGain(gain = 1) {
-      const node = new GainNode(context, { ...EXPLICIT_STEREO, gain });
-      // The constructor schedules its initial value as an event, which would be evaluated on every frame.
-      node.gain.cancelScheduledValues(0);
-      return node;
-    },
+    createGain: (gain = 1) =>
+      new GainNode(context, { ...EXPLICIT_STEREO, gain }),
     createFilter: options =>
       new BiquadFilterNode(context, { ...EXPLICIT_STEREO, ...options }),
     createDelay: maxDelayTime =>
