@@ -8,6 +8,7 @@ import { Purchases } from './account/Purchases';
 import { startPurchaseSync } from './account/startPurchaseSync';
 import { getAccountPath } from './accountPaths';
 import type { AppServices } from './createAppServices';
+import { createPersistedStore } from './createPersistedStore';
 import { createLibraryServices } from './library/createLibraryServices';
 
 function createQueryClient(): QueryClient {
@@ -44,12 +45,16 @@ export function createAccountServices(
     billingService: platform.billingService,
     keyValueStore,
     accountPath,
+    isAccountActive: () => session.store.getState().user?.id === userId,
     async redeemReceipt(receipt) {
       const user = await redeemPurchase(apiClient, receipt);
       queryClient.setQueryData(USER_QUERY_KEY, user);
       void queryClient.invalidateQueries();
     },
   });
+  const rewardStore = createPersistedStore<{
+    unredeemedReceipt: string | null;
+  }>(keyValueStore, `${accountPath}/reward`, { unredeemedReceipt: null });
   const interstitialScheduler = new InterstitialScheduler({
     adService: platform.adService,
     keyValueStore,
@@ -84,6 +89,7 @@ export function createAccountServices(
     library,
     engine,
     purchases,
+    rewardStore,
     interstitialScheduler,
     dispose,
   };

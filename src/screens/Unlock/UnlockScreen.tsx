@@ -24,7 +24,8 @@ function useVideoBlocker(): BannerProps | null {
   const { isAnyDeckPlaying } = useStore(useAccountServices().engine.store);
   const isOnline = useIsOnline();
   if (!adService) return { message: ERROR_MESSAGES.rewards_unavailable };
-  if (!isOnline) return { tone: 'offline', message: 'Needs connection' };
+  if (!isOnline)
+    return { tone: 'offline', message: ERROR_MESSAGES.server_unreachable };
   if (isAnyDeckPlaying) return { message: 'Pause the decks to watch a video.' };
   return null;
 }

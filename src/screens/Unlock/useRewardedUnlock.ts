@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useStore } from 'zustand';
 import { unlockTrack } from '../../api/account';
 import { ApiError, hasErrorCode } from '../../api/ApiError';
 import { TRACKS_QUERY_KEY } from '../../api/tracks';
@@ -8,10 +8,10 @@ import { useAppServices } from '../../contexts/AppServicesContext';
 
 export function useRewardedUnlock(trackId: string) {
   const { apiClient, platform } = useAppServices();
-  const { engine, library } = useAccountServices();
+  const { engine, library, rewardStore } = useAccountServices();
   const queryClient = useQueryClient();
   // Kept until the server answers, so that a failed request does not cost a second video.
-  const [savedReceipt, setSavedReceipt] = useState<string | null>(null);
+  const { unredeemedReceipt } = useStore(rewardStore);
 
   async function showVideo(): Promise<string | null> {
     engine.audition.stop();
@@ -22,20 +22,21 @@ export function useRewardedUnlock(trackId: string) {
 
   const unlock = useMutation({
     async mutationFn() {
-      const receipt = savedReceipt ?? (await showVideo());
+      const receipt = unredeemedReceipt ?? (await showVideo());
       if (receipt === null) return 'dismissed';
-      setSavedReceipt(receipt);
+      rewardStore.setState({ unredeemedReceipt: receipt });
       await unlockTrack(apiClient, { trackId, receipt });
       await queryClient.invalidateQueries({ queryKey: TRACKS_QUERY_KEY });
       library.downloads.requestDownload(trackId);
+      rewardStore.setState({ unredeemedReceipt: null });
       return 'unlocked';
     },
     onError(error) {
       if (hasErrorCode(error, 'invalid_receipt', 'receipt_already_used')) {
-        setSavedReceipt(null);
+        rewardStore.setState({ unredeemedReceipt: null });
       }
     },
   });
 
-  return { unlock, hasWatchedVideo: savedReceipt !== null };
+  return { unlock, hasWatchedVideo: unredeemedReceipt !== null };
 }

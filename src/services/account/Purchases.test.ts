@@ -13,6 +13,7 @@ function createFixture() {
       billingService: new FakeBillingService(controlStore, keyValueStore),
       keyValueStore,
       accountPath: 'accounts/first',
+      isAccountActive: () => true,
       async redeemReceipt(receipt) {
         if (server.errorCode) throw new ApiError(server.errorCode);
         server.receipts.push(receipt);
@@ -76,6 +77,36 @@ it('does not redeem a deferred purchase for another account', async () => {
   await otherPurchases.redeemOutstandingPurchases();
 
   expect(server.receipts).toEqual([]);
+});
+
+it('keeps a purchase that completes after an account switch for its buyer', async () => {
+  const { createPurchases, server } = createFixture();
+  let isActive = true;
+  const purchases = createPurchases({ isAccountActive: () => isActive });
+
+  const outcome = purchases.purchaseProduct('credits_50');
+  isActive = false;
+
+  expect(await outcome).toBe('deferred');
+  expect(server.receipts).toEqual([]);
+  await createPurchases().redeemOutstandingPurchases();
+  expect(server.receipts).toHaveLength(1);
+});
+
+it('redeems a purchase whose receipt could not be saved', async () => {
+  const { createPurchases, server } = createFixture();
+  const keyValueStore = new FakeKeyValueStore();
+  const purchases = createPurchases({ keyValueStore });
+  keyValueStore.setItem = () => {
+    throw new Error('ENOSPC');
+  };
+  await expect(purchases.purchaseProduct('credits_50')).rejects.toThrow(
+    'ENOSPC',
+  );
+
+  await purchases.redeemOutstandingPurchases();
+
+  expect(server.receipts).toHaveLength(1);
 });
 
 it('discards a receipt that the server refuses', async () => {

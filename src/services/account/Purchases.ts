@@ -8,6 +8,8 @@ interface PurchasesOptions {
   billingService: BillingService | null;
   keyValueStore: KeyValueStore;
   accountPath: string;
+  /** False after a sign-out or an account switch, when requests carry another token. */
+  isAccountActive(): boolean;
   /** Sends a receipt to the server, which grants it at most once. */
   redeemReceipt(receipt: string): Promise<void>;
 }
@@ -43,9 +45,7 @@ export class Purchases {
       return this.redeemReceipt(result.receipt);
     }
     if (result.status === 'pending') {
-      this.store.setState(({ pendingTransactionIds }) => ({
-        pendingTransactionIds: [...pendingTransactionIds, result.transactionId],
-      }));
+      this.addEntry('pendingTransactionIds', result.transactionId);
     }
     return result.status;
   }
@@ -59,7 +59,9 @@ export class Purchases {
   /** Redeems the current Premium period, which changes when the subscription renews. */
   async redeemEntitlement(): Promise<void> {
     const receipt = await this.options.billingService?.entitlement();
-    if (receipt) await this.options.redeemReceipt(receipt);
+    if (receipt && this.options.isAccountActive()) {
+      await this.options.redeemReceipt(receipt);
+    }
   }
 
   /** Redeems deferred purchases, and pending ones that have been approved. */
@@ -87,9 +89,8 @@ export class Purchases {
 
   /** Saves `receipt` first, so that a failed request or an app kill cannot lose it. */
   private async redeemReceipt(receipt: string): Promise<PurchaseOutcome> {
-    this.store.setState(({ unredeemedReceipts }) => ({
-      unredeemedReceipts: [...new Set([...unredeemedReceipts, receipt])],
-    }));
+    this.addEntry('unredeemedReceipts', receipt);
+    if (!this.options.isAccountActive()) return 'deferred';
     try {
       await this.options.redeemReceipt(receipt);
     } catch (error) {
@@ -101,6 +102,12 @@ export class Purchases {
     }
     this.removeEntry('unredeemedReceipts', receipt);
     return 'granted';
+  }
+
+  private addEntry(listName: keyof PurchasesState, entry: string): void {
+    const entries = this.store.getState()[listName];
+    if (entries.includes(entry)) return;
+    this.store.setState({ [listName]: [...entries, entry] });
   }
 
   private removeEntry(listName: keyof PurchasesState, entry: string): void {

@@ -10,10 +10,10 @@ export async function deleteAccount(
   await deleteUser(apiClient);
   try {
     dispose();
-    await library.eraseLocalData();
     for (const key of platform.keyValueStore.getKeys()) {
       if (key.startsWith(accountPath)) platform.keyValueStore.removeItem(key);
     }
+    await library.eraseLocalData();
   } finally {
     await session.end();
   }

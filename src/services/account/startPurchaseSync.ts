@@ -3,7 +3,7 @@ import type { Purchases } from './Purchases';
 
 const RETRY_INTERVAL_MS = 15_000;
 
-/** Keeps the server in step with the billing provider until the returned function is called. */
+/** Redeems the billing provider's outstanding receipts until the returned function is called. */
 export function startPurchaseSync(purchases: Purchases): () => void {
   // A provider failure needs no handling here, because the next run repeats the call.
   const redeemOutstanding = () =>

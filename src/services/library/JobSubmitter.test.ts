@@ -78,6 +78,18 @@ it('creates one job when the first response is lost', async () => {
   expect(phone.getJobs()).toMatchObject([{ id: 'job-0' }]);
 });
 
+it('keeps an accepted generation when fetching its track fails', async () => {
+  server.interceptOnce(/GET \/tracks\//, () =>
+    createErrorResponse(500, 'internal_error'),
+  );
+
+  await submitGeneration();
+  await runPendingWork();
+
+  expect(server.jobs.size).toBe(1);
+  expect(phone.getJobs()).toMatchObject([{ id: 'job-0' }]);
+});
+
 it('downloads a track that finished before its job was confirmed', async () => {
   server.interceptOnce(/POST/, respond => {
     respond();

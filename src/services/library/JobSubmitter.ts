@@ -1,3 +1,4 @@
+import { ApiError, hasErrorCode } from '../../api/ApiError';
 import type { GenerationParams } from '../../api/generated/types.gen';
 import { zJobRequest } from '../../api/generated/zod.gen';
 import { createJob } from '../../api/jobs';
@@ -95,7 +96,7 @@ export class JobSubmitter {
       trackId: job.trackId ?? undefined,
     });
     const serverJob = await createJob(apiClient, request, job.id);
-    const track = await fetchTrack(apiClient, serverJob.trackId);
+    const track = await this.fetchJobTrack(serverJob.trackId);
     const isTrackDeleted = job.trackId !== null && !jobs.getRecord(job.id);
     if (isTrackDeleted) return;
 
@@ -105,6 +106,17 @@ export class JobSubmitter {
       ({ id, trackId }) =>
         id === job.id || (trackId === track.id && id !== serverJob.id),
     );
+  }
+
+  /** The job is already charged, so a failure is made transient: the request is replayed with the same key. */
+  private async fetchJobTrack(trackId: string) {
+    try {
+      return await fetchTrack(this.context.apiClient, trackId);
+    } catch (error) {
+      throw hasErrorCode(error, 'not_found')
+        ? error
+        : new ApiError('server_unreachable');
+    }
   }
 
   private reportError(error: unknown): void {
