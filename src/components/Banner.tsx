@@ -13,7 +13,7 @@ export const BANNER_TONES = {
   error: { icon: 'alert-circle-outline', color: 'error' },
 } satisfies Record<string, { icon: IconName; color: ColorName }>;
 
-export type BannerTone = keyof typeof BANNER_TONES;
+type BannerTone = keyof typeof BANNER_TONES;
 
 const Frame = styled(Row)`
   min-height: 48px;

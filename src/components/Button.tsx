@@ -20,7 +20,7 @@ export const BUTTON_VARIANTS = {
   plain: { outline: null, fill: null, content: 'text' },
 } satisfies Record<string, ButtonColors>;
 
-export type ButtonVariant = keyof typeof BUTTON_VARIANTS;
+type ButtonVariant = keyof typeof BUTTON_VARIANTS;
 
 export const ButtonFrame = styled(Touchable)<{ $colors: ButtonColors }>`
   flex-direction: row;

@@ -1,14 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import styled from 'styled-components/native';
-import { getErrorMessage } from '../formatting/errorMessages';
-import { Fill } from '../theme/layout';
-import { Button } from './Button';
+import { ERROR_MESSAGES, getErrorMessage } from '../formatting/errorMessages';
 import { EmptyState } from './EmptyState';
-import { Spinner } from './Spinner';
-
-const Center = styled(Fill)`
-  justify-content: center;
-`;
+import { ErrorState } from './ErrorState';
+import { LoadingState } from './LoadingState';
 
 interface QueryPlaceholderProps {
   query: UseQueryResult;
@@ -27,30 +21,19 @@ export function QueryPlaceholder({
       <EmptyState
         icon="cloud-off-outline"
         iconColor="warning"
-        title="Needs connection"
+        title={ERROR_MESSAGES.server_unreachable}
         message="This will load when you are back online."
       />
     );
   }
   if (query.isError) {
     return (
-      <EmptyState
-        icon="alert-circle-outline"
-        iconColor="error"
+      <ErrorState
         title={errorTitle}
         message={errorMessage}
-      >
-        <Button
-          variant="accent"
-          label="Try again"
-          onPress={() => void query.refetch()}
-        />
-      </EmptyState>
+        onRetry={() => void query.refetch()}
+      />
     );
   }
-  return (
-    <Center>
-      <Spinner size="large" />
-    </Center>
-  );
+  return <LoadingState />;
 }

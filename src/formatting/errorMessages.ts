@@ -2,6 +2,10 @@ import { ApiError, type ApiErrorCode } from '../api/ApiError';
 
 const GENERIC_MESSAGE = 'Something went wrong. Please try again.';
 
+/** For a failed write to the phone's storage. */
+export const SAVE_FAILURE_MESSAGE =
+  'Couldn’t save. Free some space and try again.';
+
 export const ERROR_MESSAGES: Record<ApiErrorCode, string> = {
   server_unreachable: 'Needs connection',
   invalid_request: GENERIC_MESSAGE,

@@ -1,11 +1,16 @@
 import type { JobStage, JobType } from '../api/generated/types.gen';
 import { isAwaitingUpload, type Job, type JobError } from '../models/Job';
-import { isTrackProcessing, type Track } from '../models/Track';
+import {
+  isTrackProcessing,
+  isTrackUnseparated,
+  type Track,
+} from '../models/Track';
 import type {
   Transfer,
   TransferError,
 } from '../services/library/TransferTracker';
 import { ERROR_MESSAGES } from './errorMessages';
+import { formatPercent } from './values';
 
 export type TrackStep = 'upload' | 'process' | 'download';
 
@@ -66,7 +71,7 @@ function getUnfinishedState(track: Track, isOnline: boolean): StepStatus {
   if (isTrackProcessing(track)) {
     return isOnline ? { state: 'waiting', label: 'Getting ready' } : OFFLINE;
   }
-  const label = track.status === 'uploading' ? 'Not separated' : 'Unavailable';
+  const label = isTrackUnseparated(track) ? 'Not separated' : 'Unavailable';
   return { state: 'failed', label };
 }
 
@@ -87,7 +92,7 @@ function getDownloadState(track: Track, inputs: StatusInputs): StepStatus {
     : { state: 'waiting', label: 'Waiting to download' };
 }
 
-/** Describes how far a track is on its way from the user's request to the phone. */
+/** Returns the track's current step, with that step's state and progress. */
 export function getTrackStatus(inputs: StatusInputs): TrackStatus {
   const { track, job, transfer, isOnline } = inputs;
   const progress = transfer?.progress ?? 0;
@@ -108,9 +113,7 @@ export function getTrackStatus(inputs: StatusInputs): TrackStatus {
 }
 
 export function formatTrackStatus({ state, label, progress }: TrackStatus) {
-  return state === 'running'
-    ? `${label} ${Math.round(progress * 100)}%`
-    : label;
+  return state === 'running' ? `${label} ${formatPercent(progress)}` : label;
 }
 
 export function getTransferErrorMessage(error: TransferError): string {

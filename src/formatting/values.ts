@@ -17,3 +17,14 @@ export function formatDate(date: Date | string | number): string {
     year: 'numeric',
   });
 }
+
+/** Formats with a plus or a minus sign, except for a value that rounds to zero. */
+export function formatSigned(value: number, fractionDigitCount = 0): string {
+  const magnitude = Math.abs(value).toFixed(fractionDigitCount);
+  if (Number(magnitude) === 0) return magnitude;
+  return `${value > 0 ? '+' : '−'}${magnitude}`;
+}
+
+export function formatPercent(fraction: number): string {
+  return `${Math.round(fraction * 100)}%`;
+}

@@ -10,7 +10,7 @@ export type TrackGroup = 'catalog' | 'own';
 export type DownloadState = 'none' | 'queued' | 'complete';
 
 /** `edited` and `deleted` are local changes that the server has not confirmed. */
-export type SyncState = 'synced' | 'edited' | 'deleted';
+type SyncState = 'synced' | 'edited' | 'deleted';
 
 /** The phone's record of a track: the server's fields with the user's edits applied. */
 export interface Track extends Omit<
@@ -54,6 +54,13 @@ export function isTrackReady(track: Track): track is ReadyTrack {
 
 export function isTrackProcessing({ status }: Track): boolean {
   return status === 'separating' || status === 'rendering';
+}
+
+/** True for an import that has neither stems nor a running separation. */
+export function isTrackUnseparated({ source, status }: Track): boolean {
+  return (
+    source === 'imported' && (status === 'uploading' || status === 'failed')
+  );
 }
 
 /** True when a deck can load the track without a connection. */

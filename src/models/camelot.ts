@@ -1,7 +1,7 @@
 const WHEEL_NUMBERS = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12] as const;
 
 /** A is minor and B is major. */
-export type CamelotLetter = 'A' | 'B';
+type CamelotLetter = 'A' | 'B';
 export type CamelotKey = `${(typeof WHEEL_NUMBERS)[number]}${CamelotLetter}`;
 
 // prettier-ignore

@@ -1,11 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CamelotKey } from '../models/camelot';
 import type { DeckId } from '../models/deck';
+import type { TrackGroup } from '../models/Track';
 
 export type RouteParams = {
   SignIn: undefined;
   PasswordReset: { email: string };
-  Library: { tab?: 'catalog' | 'own' } | undefined;
+  Library: { tab?: TrackGroup } | undefined;
   Import: undefined;
   TrackPrep: { trackId: string };
   Generate: { bpm: number; key: CamelotKey; isVocal: boolean } | undefined;

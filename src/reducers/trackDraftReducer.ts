@@ -14,7 +14,7 @@ export interface TrackDraft {
 
 export type MarkFields = Pick<Mark, 'name' | 'positionMs'>;
 
-export type TrackDetails = Pick<TrackEdits, 'title' | 'key' | 'isVocal'>;
+type TrackDetails = Pick<TrackEdits, 'title' | 'key' | 'isVocal'>;
 
 export type TrackDraftAction =
   | { type: 'setDetails'; details: Partial<TrackDetails> }

@@ -51,7 +51,7 @@ const fonts = {
 
 const radii = { small: 4, medium: 6, large: 10 };
 
-export type ThemeName = 'dark' | 'light';
+type ThemeName = 'dark' | 'light';
 
 export interface Theme {
   name: ThemeName;

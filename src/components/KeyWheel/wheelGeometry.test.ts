@@ -5,7 +5,7 @@ it.each([
   ['12B', 0],
   ['3A', 90],
   ['8A', 240],
-])('places %s like the hour on a clock', (key, expectedDegrees) => {
+])('rotates %s by 30 degrees for each wheel number', (key, expectedDegrees) => {
   expect(getWheelSegment(key, 150).rotationDegrees).toBe(expectedDegrees);
 });
 

@@ -5,7 +5,7 @@ const SEGMENT_DEGREES = 30;
 const RING_RADII = { A: [0.4, 0.7], B: [0.7, 1] };
 
 /** A ring segment at twelve o'clock, relative to the wheel's centre, and its clockwise rotation. */
-export interface WheelSegment {
+interface WheelSegment {
   rotationDegrees: number;
   path: string;
   /** The distance from the wheel's centre to the segment's centre. */

@@ -1,6 +1,5 @@
 import styled from 'styled-components/native';
-import { useStore } from 'zustand';
-import { useAccountServices } from '../../contexts/AccountServicesContext';
+import { useDeckState } from '../../hooks/audio/useEngine';
 import type { DeckId } from '../../models/deck';
 import { Text } from '../Text';
 
@@ -17,8 +16,7 @@ interface DeckBadgeProps {
 
 /** Visible while the deck holds the track. */
 export function DeckBadge({ deckId, trackId }: DeckBadgeProps) {
-  const { store } = useAccountServices().engine.decks[deckId];
-  const isLoaded = useStore(store, state => state.track?.id === trackId);
+  const isLoaded = useDeckState(deckId, state => state.track?.id === trackId);
   if (!isLoaded) return null;
   return (
     <Frame $deckId={deckId}>

@@ -3,7 +3,12 @@ import { useConfirm } from '../../contexts/OverlayContext';
 import { formatCount } from '../../formatting/values';
 import { useAudition } from '../../hooks/library/useAudition';
 import { isJobRetryable, type Job } from '../../models/Job';
-import { isTrackReady, type ReadyTrack, type Track } from '../../models/Track';
+import {
+  isTrackReady,
+  isTrackUnseparated,
+  type ReadyTrack,
+  type Track,
+} from '../../models/Track';
 import { IconButton } from '../IconButton';
 
 interface TrackRowButtonProps {
@@ -52,7 +57,7 @@ function RetryButton({ track, job }: TrackRowButtonProps) {
 /** Auditions a ready track, or retries one that failed. */
 export function TrackRowButton({ track, job }: TrackRowButtonProps) {
   if (isTrackReady(track)) return <AuditionButton track={track} />;
-  const canRetry = job ? isJobRetryable(job) : track.status === 'uploading';
+  const canRetry = job ? isJobRetryable(job) : isTrackUnseparated(track);
   if (canRetry) return <RetryButton track={track} job={job} />;
   return (
     <IconButton

@@ -9,6 +9,7 @@ import { useSampledState } from '../../hooks/audio/useSampledState';
 import { useViewSize } from '../../hooks/useViewSize';
 import type { Mark } from '../../models/Mark';
 import type { WaveformPeaks } from '../../models/StemPackage';
+import { TOUCH_TARGET_SIZE } from '../../theme/layout';
 import type { ColorName } from '../../theme/themes';
 import { getSliderAccessibilityProps } from '../controls/getSliderAccessibilityProps';
 import { useTouchGesture, type TouchPoint } from '../controls/useTouchGesture';
@@ -17,8 +18,6 @@ import { computeOverviewLevels } from './peakLevels';
 const BAR_PITCH = 2.5;
 const BAR_WIDTH = 1.5;
 const MARK_SIZE = 2.5;
-/** Small, because a stray touch would move a playing track. */
-const HIT_SLOP = 4;
 const SEEK_STEP_MS = 10_000;
 
 function createBarPaths(peaks: WaveformPeaks, width: number, height: number) {
@@ -80,19 +79,18 @@ export function WaveformOverview({
     return clamp(x / width, 0, 1) * durationMs;
   }
 
-  const gesture = useTouchGesture(
-    {
-      onTouchStart: point => onSeek(convertPointToMs(point)),
-      onTouchMove: point => onDrag?.(convertPointToMs(point)),
-      onTouchEnd: onDragEnd,
-    },
-    HIT_SLOP,
-  );
+  const gesture = useTouchGesture({
+    onTouchStart: point => onSeek(convertPointToMs(point)),
+    onTouchMove: point => onDrag?.(convertPointToMs(point)),
+    onTouchEnd: onDragEnd,
+  });
+  // The touch target extends upwards, over whatever is drawn there, without moving the waveform.
+  const targetInset = Math.max(TOUCH_TARGET_SIZE - height, 0);
 
   return (
     <GestureDetector gesture={gesture}>
       <View
-        hitSlop={HIT_SLOP}
+        style={{ marginTop: -targetInset, paddingTop: targetInset }}
         onLayout={onLayout}
         {...getSliderAccessibilityProps({
           label,

@@ -10,7 +10,7 @@ const REFERENCE_QUANTILE = 0.99;
 const MIN_REFERENCE_LEVEL = 16;
 
 /** The levels, in peak bytes, that are drawn at full height. */
-export interface ReferenceLevels {
+interface ReferenceLevels {
   /** For the sum of all stems. */
   mixture: number;
   /** For one stem on its own. */

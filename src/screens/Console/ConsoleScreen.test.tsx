@@ -9,6 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
+import { FakeCrashReporter } from '../../../dev/fakes/FakeCrashReporter';
 import { FakeFileStore } from '../../../dev/fakes/FakeFileStore';
 import { FakeKeyValueStore } from '../../../dev/fakes/FakeKeyValueStore';
 import { FakeLibraryStore } from '../../../dev/fakes/FakeLibraryStore';
@@ -56,6 +57,7 @@ async function renderConsole() {
   const releaseWakeLock = jest.fn();
   const onRender = jest.fn();
   const platform = {
+    crashReporter: new FakeCrashReporter(),
     device: {
       acquireWakeLock: jest.fn(() => releaseWakeLock),
       playHaptic() {},
@@ -102,7 +104,13 @@ async function renderConsole() {
     nativeEvent: { layout: { width: 750, height: 365 } },
   });
   await advanceFrames(2);
-  return { engine, device: platform.device, releaseWakeLock, onRender };
+  return {
+    engine,
+    library,
+    device: platform.device,
+    releaseWakeLock,
+    onRender,
+  };
 }
 
 async function advanceFrames(frameCount) {
@@ -171,4 +179,21 @@ it('lets a screen reader mute, solo and fade stems', async () => {
     stemSolos: { bass: true },
     stemGains: { vocal: 0.9 },
   });
+});
+
+it('shows a notice when a new mark cannot be saved', async () => {
+  const { engine, library } = await renderConsole();
+  const marks = [0, 1].map(order => ({
+    ...TRACK.marks[0],
+    id: `mark-${order}`,
+    order,
+  }));
+  act(() => engine.decks.A.store.setState({ track: { ...TRACK, marks } }));
+  library.editor.addMark = () => {
+    throw new Error('ENOSPC');
+  };
+
+  performAction('Deck A add mark', 'activate');
+
+  expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
 });

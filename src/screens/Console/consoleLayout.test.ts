@@ -14,7 +14,7 @@ describe.each([
     expect(layout.isExpanded).toBe(isExpanded);
   });
 
-  it('leaves room for eight 40-point layer pads and three 44-point deck buttons', () => {
+  it('has the width for eight 40-point layer pads and three 44-point deck buttons', () => {
     expect(layout.centerWidth).toBeGreaterThanOrEqual(8 * 40);
     expect(layout.deckWidth).toBeGreaterThanOrEqual(3 * 44);
   });

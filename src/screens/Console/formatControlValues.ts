@@ -1,13 +1,4 @@
-/** Formats with a plus or a minus sign, except for a value that rounds to zero. */
-export function formatSigned(value: number, fractionDigitCount = 0): string {
-  const magnitude = Math.abs(value).toFixed(fractionDigitCount);
-  if (Number(magnitude) === 0) return magnitude;
-  return `${value > 0 ? '+' : '−'}${magnitude}`;
-}
-
-export function formatPercent(fraction: number): string {
-  return `${Math.round(fraction * 100)}%`;
-}
+import { formatPercent, formatSigned } from '../../formatting/values';
 
 export function formatTempo(tempoPct: number): string {
   return `${formatSigned(tempoPct, 1)}%`;

@@ -10,7 +10,7 @@ import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAppServices } from '../../contexts/AppServicesContext';
-import { formatDate } from '../../formatting/values';
+import { formatDate, formatSigned } from '../../formatting/values';
 import type { ScreenProps } from '../../navigation/routes';
 import { Divider } from '../../theme/layout';
 
@@ -31,7 +31,7 @@ function LedgerRow({ entry: { reason, at, delta } }: { entry: LedgerEntry }) {
       detail={formatDate(at)}
       accessory={
         <Text variant="number" color={delta > 0 ? 'melody' : 'text'}>
-          {delta > 0 ? `+${delta}` : `−${-delta}`}
+          {formatSigned(delta)}
         </Text>
       }
     />

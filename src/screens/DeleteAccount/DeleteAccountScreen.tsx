@@ -3,6 +3,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CREDIT_ICON } from '../../components/CreditBalance';
 import { ListRow } from '../../components/ListRow';
+import { NeedsConnectionBanner } from '../../components/NeedsConnectionBanner';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useAccountServices } from '../../contexts/AccountServicesContext';
@@ -42,7 +43,7 @@ export function DeleteAccountScreen() {
       title="Delete account"
       footer={
         <>
-          {!isOnline && <Banner tone="offline" message="Needs connection" />}
+          <NeedsConnectionBanner />
           {isOnline && deletion.isError && (
             <Banner tone="error" message={getErrorMessage(deletion.error)} />
           )}

@@ -10,7 +10,6 @@ import { GenerateForm } from './GenerateForm';
 import {
   DEFAULT_VALUES,
   formSchema,
-  getMatchingBpm,
   validateForm,
   type FormValues,
 } from './generationForm';
@@ -19,13 +18,7 @@ export function GenerateScreen({ navigation, route }: ScreenProps<'Generate'>) {
   const { library, queryClient } = useAccountServices();
   const { device } = usePlatform();
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
-  const initialValues = route.params
-    ? {
-        ...DEFAULT_VALUES,
-        ...route.params,
-        bpm: getMatchingBpm(route.params.bpm),
-      }
-    : DEFAULT_VALUES;
+  const initialValues = { ...DEFAULT_VALUES, ...route.params };
 
   function handleRefusal(error: unknown) {
     device.playHaptic('error');

@@ -3,7 +3,7 @@ import { useFormikContext } from 'formik';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CREDIT_ICON } from '../../components/CreditBalance';
-import { ERROR_MESSAGES } from '../../formatting/errorMessages';
+import { NeedsConnectionBanner } from '../../components/NeedsConnectionBanner';
 import { formatCount } from '../../formatting/values';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -42,9 +42,7 @@ export function SubmitFooter({ errorMessage, onSubmit }: SubmitFooterProps) {
 
   return (
     <>
-      {!isOnline && (
-        <Banner tone="offline" message={ERROR_MESSAGES.server_unreachable} />
-      )}
+      <NeedsConnectionBanner />
       {isOnline && errorMessage !== null && (
         <Banner tone="error" message={errorMessage} />
       )}

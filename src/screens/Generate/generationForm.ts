@@ -45,14 +45,6 @@ export const validateForm = validateWithSchema<FormValues>(formSchema, {
   prompt: `Describe the track in ${PROMPT_LENGTH_RANGE.min} to ${PROMPT_LENGTH_RANGE.max} characters.`,
 });
 
-/** Returns a whole tempo in `BPM_RANGE` that syncs with `deckBpm`, at half or double time if necessary. */
-export function getMatchingBpm(deckBpm: number): number {
-  let matchingBpm = deckBpm;
-  while (Math.round(matchingBpm) > BPM_RANGE.max) matchingBpm /= 2;
-  while (Math.round(matchingBpm) < BPM_RANGE.min) matchingBpm *= 2;
-  return Math.round(matchingBpm);
-}
-
 /** Counts code points without the surrounding whitespace, as `formSchema` does. */
 export function countPromptCharacters(prompt: string): number {
   return Array.from(prompt.trim()).length;

@@ -1,13 +1,12 @@
 import { useState } from 'react';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Dialog } from '../../components/Dialog';
 import { JobCard } from '../../components/jobs/JobCard';
+import { NeedsConnectionBanner } from '../../components/NeedsConnectionBanner';
 import { Screen } from '../../components/Screen';
 import { SeparationUsage } from '../../components/SeparationUsage';
 import { Text } from '../../components/Text';
 import { ConnectionBanner } from '../../components/tracks/ConnectionBanner';
-import { ERROR_MESSAGES } from '../../formatting/errorMessages';
 import { useJobs } from '../../hooks/library/useJobs';
 import { useJobsQuery } from '../../hooks/library/useLibraryQueries';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -52,7 +51,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
           consequence="Imports will carry on when you reconnect."
         />
       ) : (
-        <Banner tone="offline" message={ERROR_MESSAGES.server_unreachable} />
+        <NeedsConnectionBanner />
       )}
       <Panel $padding={12}>
         <SeparationUsage />

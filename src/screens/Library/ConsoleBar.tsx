@@ -1,11 +1,10 @@
 import styled from 'styled-components/native';
-import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { TrackArt } from '../../components/tracks/TrackArt';
-import { useAccountServices } from '../../contexts/AccountServicesContext';
+import { useDeckState } from '../../hooks/audio/useEngine';
 import type { DeckId } from '../../models/deck';
 import { Fill, Row } from '../../theme/layout';
 
@@ -19,8 +18,7 @@ const Frame = styled(Touchable)`
 `;
 
 function usePlayingTrack(deckId: DeckId) {
-  const { store } = useAccountServices().engine.decks[deckId];
-  return useStore(store, state => (state.isPlaying ? state.track : null));
+  return useDeckState(deckId, state => (state.isPlaying ? state.track : null));
 }
 
 /** Opens the Console, and shows what is playing there. */

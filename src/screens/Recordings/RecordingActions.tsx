@@ -18,12 +18,12 @@ export function RecordingActions({ recording }: { recording: Recording }) {
   const sharing = useMutation({
     mutationFn: () => device.shareFile(library.getSharedFile(recording)),
     onError: () =>
-      showToast("Couldn't share the recording. Try again.", 'error'),
+      showToast('Couldn’t share the recording. Try again.', 'error'),
   });
   const deletion = useMutation({
     mutationFn: () => library.deleteRecording(recording.id),
     onError: () =>
-      showToast("Couldn't delete the recording. Try again.", 'error'),
+      showToast('Couldn’t delete the recording. Try again.', 'error'),
   });
 
   async function confirmDeletion() {

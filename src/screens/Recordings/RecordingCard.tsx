@@ -73,7 +73,7 @@ export function RecordingCard({
       {status === 'failed' && (
         <Banner
           tone="error"
-          message="This recording can't be read. Press play to try again."
+          message="This recording can’t be read. Press play to try again."
         />
       )}
       {isSelected && (

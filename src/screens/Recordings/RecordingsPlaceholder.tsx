@@ -1,15 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { Spinner } from '../../components/Spinner';
+import { ErrorState } from '../../components/ErrorState';
+import { LoadingState } from '../../components/LoadingState';
 import { useEngine } from '../../hooks/audio/useEngine';
-import { Fill } from '../../theme/layout';
-
-const SpinnerFrame = styled(Fill)`
-  justify-content: center;
-`;
 
 /** The loading, error and empty states of the list. */
 export function RecordingsPlaceholder() {
@@ -17,27 +12,14 @@ export function RecordingsPlaceholder() {
   const { library } = useEngine().recorder;
   const status = useStore(library.store, state => state.status);
 
-  if (status === 'loading') {
-    return (
-      <SpinnerFrame>
-        <Spinner size="large" />
-      </SpinnerFrame>
-    );
-  }
+  if (status === 'loading') return <LoadingState />;
   if (status === 'failed') {
     return (
-      <EmptyState
-        icon="alert-circle-outline"
-        iconColor="error"
-        title="Can't open your recordings"
-        message="This phone's storage could not be read."
-      >
-        <Button
-          variant="accent"
-          label="Try again"
-          onPress={() => library.refresh()}
-        />
-      </EmptyState>
+      <ErrorState
+        title="Can’t open your recordings"
+        message="This phone’s storage could not be read."
+        onRetry={() => library.refresh()}
+      />
     );
   }
   return (

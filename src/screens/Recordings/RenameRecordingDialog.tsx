@@ -1,12 +1,9 @@
-import { Formik, type FormikHelpers } from 'formik';
 import { z } from 'zod';
 import {
   MAX_RECORDING_TITLE_LENGTH,
   type Recording,
 } from '../../audio/recording/RecordingLibrary';
-import { Dialog } from '../../components/Dialog';
-import { DialogActions } from '../../components/DialogActions';
-import { FormTextField } from '../../components/form/FormTextField';
+import { DialogTextField, FormDialog } from '../../components/form/FormDialog';
 import { validateWithSchema } from '../../components/form/validateWithSchema';
 import { useEngine } from '../../hooks/audio/useEngine';
 
@@ -14,9 +11,7 @@ const formSchema = z.object({
   title: z.string().trim().min(1).max(MAX_RECORDING_TITLE_LENGTH),
 });
 
-type FormValues = z.infer<typeof formSchema>;
-
-const validateForm = validateWithSchema<FormValues>(formSchema, {
+const validateForm = validateWithSchema(formSchema, {
   title: `Enter a name of up to ${MAX_RECORDING_TITLE_LENGTH} characters.`,
 });
 
@@ -31,45 +26,16 @@ export function RenameRecordingDialog({
 }: RenameRecordingDialogProps) {
   const { library } = useEngine().recorder;
 
-  function saveTitle(
-    { title }: FormValues,
-    { setFieldError }: FormikHelpers<FormValues>,
-  ) {
-    try {
-      library.renameRecording(recording.id, title);
-      onClose();
-    } catch {
-      setFieldError(
-        'title',
-        "Couldn't save the name. Your storage may be full.",
-      );
-    }
-  }
-
   return (
-    <Dialog title="Rename recording" onClose={onClose}>
-      <Formik
-        initialValues={{ title: recording.title }}
-        validate={validateForm}
-        onSubmit={saveTitle}
-      >
-        {({ submitForm }) => (
-          <>
-            <FormTextField
-              name="title"
-              label="Name"
-              autoFocus
-              selectTextOnFocus
-              returnKeyType="done"
-              onSubmitEditing={submitForm}
-            />
-            <DialogActions
-              confirmButton={{ label: 'Save', onPress: submitForm }}
-              onCancel={onClose}
-            />
-          </>
-        )}
-      </Formik>
-    </Dialog>
+    <FormDialog
+      title="Rename recording"
+      confirmLabel="Save"
+      initialValues={{ title: recording.title }}
+      validate={validateForm}
+      onSubmit={({ title }) => library.renameRecording(recording.id, title)}
+      onClose={onClose}
+    >
+      <DialogTextField name="title" label="Name" autoFocus />
+    </FormDialog>
   );
 }

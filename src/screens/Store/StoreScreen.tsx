@@ -1,6 +1,7 @@
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { CreditBalance } from '../../components/CreditBalance';
+import { NeedsConnectionBanner } from '../../components/NeedsConnectionBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
 import { ERROR_MESSAGES } from '../../formatting/errorMessages';
@@ -51,7 +52,7 @@ export function StoreScreen({ route }: ScreenProps<'Store'>) {
       )}
       {products ? (
         <>
-          {!isOnline && <Banner tone="offline" message="Needs connection" />}
+          <NeedsConnectionBanner />
           {premiumProduct && (
             <PremiumCard
               priceText={premiumProduct.priceText}

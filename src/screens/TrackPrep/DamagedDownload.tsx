@@ -1,9 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { NeedsConnectionBanner } from '../../components/NeedsConnectionBanner';
 import { useAccountServices } from '../../contexts/AccountServicesContext';
-import { ERROR_MESSAGES } from '../../formatting/errorMessages';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useEditor } from './EditorContext';
 
@@ -23,9 +22,7 @@ export function DamagedDownload() {
       title="This download is damaged"
       message="Part of the track can’t be read on this phone. Your grid and marks are safe."
     >
-      {!isOnline && (
-        <Banner tone="offline" message={ERROR_MESSAGES.server_unreachable} />
-      )}
+      <NeedsConnectionBanner />
       <Button
         variant="primary"
         icon="refresh"

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { useAccountServices } from '../../contexts/AccountServicesContext';
 import { usePlatform } from '../../contexts/AppServicesContext';
 import { useToast } from '../../contexts/OverlayContext';
+import { SAVE_FAILURE_MESSAGE } from '../../formatting/errorMessages';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { isTrackLoadable, type ReadyTrack } from '../../models/Track';
 import {
@@ -56,7 +57,7 @@ export function DraftEditor({ track, onSaved }: DraftEditorProps) {
       if (hasChanges) library.editor.saveEdits(track.id, changedValues);
     } catch (error) {
       crashReporter.reportError(error, 'saveEdits');
-      showToast('Couldn’t save. Free some space and try again.', 'error');
+      showToast(SAVE_FAILURE_MESSAGE, 'error');
       return;
     }
     device.playHaptic('success');

@@ -1,3 +1,4 @@
+import { clamp } from 'react-native-reanimated';
 import type { PrepPlayer } from '../../audio/players/PrepPlayer';
 
 type Player = Pick<
@@ -122,6 +123,6 @@ export class Scrubber {
   }
 
   private clampPosition(positionMs: number): number {
-    return Math.min(Math.max(positionMs, 0), this.durationMs);
+    return clamp(positionMs, 0, this.durationMs);
   }
 }

@@ -151,7 +151,7 @@ it('starts again when the package changed between two attempts', async () => {
   ).toHaveLength(2);
 });
 
-it('says when the phone has no space for a track', async () => {
+it('reports device_storage_full when a track exceeds the free space', async () => {
   server.addTrack();
   await phone.refreshLibrary();
   jest

@@ -9,7 +9,7 @@ import type { TrackFiles } from './TrackFiles';
 import type { TransferError } from './TransferTracker';
 import { WorkQueue } from './WorkQueue';
 
-export type DownloadResult = 'complete' | 'cancelled' | TransferError;
+type DownloadResult = 'complete' | 'cancelled' | TransferError;
 
 function isDownloadPending(track: Track): boolean {
   return (

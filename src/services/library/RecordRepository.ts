@@ -2,7 +2,7 @@ import isDeepEqual from 'fast-deep-equal';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RecordTable } from '../platform/LibraryStore';
 
-export type RecordMap<Item> = ReadonlyMap<string, Item>;
+type RecordMap<Item> = ReadonlyMap<string, Item>;
 
 /** One account's records in memory, written through to a table. An unchanged record keeps its identity. */
 export class RecordRepository<Item extends { id: string }> {

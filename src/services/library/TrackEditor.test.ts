@@ -62,7 +62,7 @@ describe('an edit', () => {
     expect(server.tracks.get('song').title).toBe('Second');
   });
 
-  it('gives way to a later edit from another phone', async () => {
+  it('is replaced by a later edit from another phone', async () => {
     phone.networkMonitor.setOnline(false);
     phone.library.editor.saveEdits('song', { title: 'Earlier' });
     const editedAt = new Date(Date.now() + 1000).toISOString();
@@ -77,7 +77,7 @@ describe('an edit', () => {
     });
   });
 
-  it('wins over its predecessor when the clock has moved back', async () => {
+  it('replaces its predecessor when the clock has moved back', async () => {
     phone.library.editor.saveEdits('song', { title: 'First' });
     await runPendingWork();
 

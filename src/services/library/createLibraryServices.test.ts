@@ -65,7 +65,7 @@ it('does not change the track records for the progress of a job', async () => {
   expect(phone.library.trackStore.getState()).toBe(records);
 });
 
-it('learns the tempo and key while the separation is running', async () => {
+it('saves the tempo and key while the separation is running', async () => {
   const track = server.addTrack({ status: 'separating', bpm: null, key: null });
   server.jobs.set('job', createJob({ status: 'running' }));
   await phone.refreshLibrary();

@@ -31,7 +31,7 @@ function getEditableFields(track: ServerTrack | Track) {
   };
 }
 
-/** Returns the record for the server's version of a track. Unsent edits stay until the server has ruled on them. */
+/** Returns the record for the server's version of a track. Unsent edits stay until the server has accepted or replaced them. */
 export function mergeTrack(
   serverTrack: ServerTrack,
   localTrack: Track | undefined,

@@ -31,7 +31,7 @@ it('prefers an instrumental for a vocal track', () => {
   expect(getSuggestedIds(tracks)).toEqual(['instrumental', 'vocal']);
 });
 
-it('leaves out the playing track and unfinished tracks', () => {
+it('excludes the playing track and unfinished tracks', () => {
   expect(getSuggestedIds([{}, { id: 'new', status: 'separating' }])).toEqual(
     [],
   );
@@ -49,6 +49,10 @@ it.each([
   [123.6, 124],
   [62, 124],
   [188, 94],
+  [127.6, 128],
+  [187.9, 94],
+  [180.4, 180],
+  [20, 80],
 ])(
   'asks for a match to %d BPM at %d BPM with the opposite Vocal choice',
   (bpm, expectedBpm) => {

@@ -1,11 +1,15 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { useAccountServices } from '../../../contexts/AccountServicesContext';
-import { useDeckState, useIsDeckReady } from '../../../hooks/audio/useEngine';
+import {
+  useDeckState,
+  useEngine,
+  useIsDeckReady,
+} from '../../../hooks/audio/useEngine';
 import { Blink } from '../controls/Blink';
 import type { ConsoleTextVariant } from '../controls/ConsoleText';
 import { Pad } from '../controls/Pad';
 import { getDeckColor, type DeckProps } from '../deckStyles';
+import { AddMarkPad } from './AddMarkPad';
 
 const PENDING_BLINK_PERIOD_MS = 340;
 const BORDER_AND_INSET_WIDTH = 8;
@@ -27,31 +31,16 @@ interface MarkPadProps extends DeckProps {
 /** Triggers a mark, or adds one at the playhead if the slot is empty. The first mark, where MIX starts, is outlined. */
 export function MarkPad({ deckId, markIndex, width }: MarkPadProps) {
   const { colors } = useTheme();
-  const { engine, library } = useAccountServices();
-  const deck = engine.decks[deckId];
+  const deck = useEngine().decks[deckId];
   const isReady = useIsDeckReady(deckId);
-  const track = useDeckState(deckId, state => state.track);
-  const mark = track?.marks[markIndex];
+  const mark = useDeckState(deckId, state => state.track?.marks[markIndex]);
   const isPending = useDeckState(
     deckId,
     state => state.pendingMarkId === mark?.id,
   );
   const color = getDeckColor(deckId);
 
-  if (!mark) {
-    return (
-      <Pad
-        label={`Deck ${deckId} add mark`}
-        icon="plus"
-        iconSize={16}
-        contentColor="textSecondary"
-        isDisabled={!isReady}
-        onPress={() =>
-          track && library.editor.addMark(track.id, deck.getPositionMs())
-        }
-      />
-    );
-  }
+  if (!mark) return <AddMarkPad deckId={deckId} />;
 
   return (
     <Pad

@@ -8,7 +8,7 @@ it('measures a clockwise quarter turn as 90 degrees', () => {
   ).toBeCloseTo(90);
 });
 
-it("takes the short way across nine o'clock", () => {
+it('returns the smaller rotation across the 180-degree boundary', () => {
   expect(
     getRotationDeg({ x: 50, y: 50 }, { x: 50, y: 150 }, PLATTER_SIZE),
   ).toBeCloseTo(-90);

@@ -2,10 +2,10 @@ import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { DEFAULT_MASTER_VOLUME } from '../../../audio/mixer/Mixer';
 import { Knob } from '../../../components/Knob';
+import { formatPercent } from '../../../formatting/values';
 import { useEngine } from '../../../hooks/audio/useEngine';
 import { Row, TOUCH_TARGET_SIZE } from '../../../theme/layout';
 import { LevelMeter } from '../controls/LevelMeter';
-import { formatPercent } from '../formatControlValues';
 
 const VOLUME_RANGE = {
   min: 0,

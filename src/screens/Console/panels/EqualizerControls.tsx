@@ -5,6 +5,7 @@ import {
   type EqBand,
 } from '../../../audio/mixer/Equalizer';
 import { Knob } from '../../../components/Knob';
+import { formatSigned } from '../../../formatting/values';
 import { useChannelState, useEngine } from '../../../hooks/audio/useEngine';
 import { Fill, Row, TOUCH_TARGET_SIZE } from '../../../theme/layout';
 import { useConsole } from '../ConsoleContext';
@@ -12,7 +13,7 @@ import { ConsoleText } from '../controls/ConsoleText';
 import { Pad } from '../controls/Pad';
 import { PadRow } from '../controls/PadGrid';
 import { getDeckColor, type DeckProps } from '../deckStyles';
-import { formatFilterPosition, formatSigned } from '../formatControlValues';
+import { formatFilterPosition } from '../formatControlValues';
 
 const GAIN_RANGE = {
   min: -EQ_RANGE_DB,

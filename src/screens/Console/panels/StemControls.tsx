@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import { Fader } from '../../../components/Fader';
+import { formatPercent } from '../../../formatting/values';
 import { useEngine } from '../../../hooks/audio/useEngine';
 import { STEM_NAMES } from '../../../models/stems';
 import { Fill } from '../../../theme/layout';
@@ -7,7 +8,6 @@ import { STEM_PAD_HEIGHT } from '../consoleLayout';
 import { LevelMeter } from '../controls/LevelMeter';
 import { PadRow } from '../controls/PadGrid';
 import type { DeckProps } from '../deckStyles';
-import { formatPercent } from '../formatControlValues';
 import { StemPad } from './StemPad';
 
 const GAIN_RANGE = { min: 0, max: 1, defaultValue: 1, step: 0.1 };

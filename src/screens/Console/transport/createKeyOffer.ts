@@ -1,6 +1,6 @@
 import type { Deck } from '../../../audio/deck/Deck';
 import type { MashupResult } from '../../../audio/Mashup';
-import { formatSigned } from '../formatControlValues';
+import { formatSigned } from '../../../formatting/values';
 import type { Notice } from '../notices/Notice';
 
 type AppliedMashup = Extract<MashupResult, { status: 'applied' }>;

@@ -18,15 +18,15 @@ function getStatusMessage(
 ): string {
   if (status === 'empty') return `Load a track on deck ${deckId}`;
   if (error === 'segmentUnreadable') {
-    return `Deck ${deckId} stopped: part of this track can't be read. Retry, or load another track.`;
+    return `Deck ${deckId} stopped: part of this track can’t be read. Retry, or load another track.`;
   }
   if (error === 'manifestUnreadable') {
-    return `Deck ${deckId} can't open this track. Retry, or load another track.`;
+    return `Deck ${deckId} can’t open this track. Retry, or load another track.`;
   }
   return `Loading deck ${deckId}…`;
 }
 
-/** Takes the place of the waveform while a deck is empty, loading or failed. */
+/** Replaces the waveform while a deck is empty, loading or failed. */
 export function DeckStatus({ deckId }: DeckProps) {
   const message = useDeckState(deckId, state =>
     getStatusMessage(state, deckId),

@@ -1,6 +1,6 @@
+import { FormDialog } from '../../../components/form/FormDialog';
 import { KeyField } from '../../../components/KeyWheel/KeyField';
 import { useEditor } from '../EditorContext';
-import { FormDialog } from '../FormDialog';
 
 export function KeyDialog({ onClose }: { onClose(): void }) {
   const { draft, dispatch } = useEditor();

@@ -1,8 +1,11 @@
 import { z } from 'zod';
 import { zTrackTitle } from '../../../api/generated/zod.gen';
+import {
+  DialogTextField,
+  FormDialog,
+} from '../../../components/form/FormDialog';
 import { validateWithSchema } from '../../../components/form/validateWithSchema';
 import { useEditor } from '../EditorContext';
-import { DialogTextField, FormDialog } from '../FormDialog';
 
 const formSchema = z.object({ title: z.string().trim().pipe(zTrackTitle) });
 

@@ -4,6 +4,7 @@ import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { formatSigned } from '../../../formatting/values';
 import { hasGridChanged } from '../../../reducers/trackDraftReducer';
 import { Panel, Row, TOUCH_TARGET_SIZE } from '../../../theme/layout';
 import { KeyDialog } from '../details/KeyDialog';
@@ -31,7 +32,7 @@ const InlineButton = styled(Touchable)`
 function ResetButton() {
   const { draft, dispatch } = useEditor();
   const shiftMs = draft.values.gridOffsetMs - draft.initialValues.gridOffsetMs;
-  const shiftText = `${shiftMs < 0 ? '−' : '+'}${Math.abs(shiftMs)} ms`;
+  const shiftText = `${formatSigned(shiftMs)} ms`;
   return (
     <InlineButton
       aria-label={

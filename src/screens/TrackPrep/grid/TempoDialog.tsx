@@ -4,12 +4,15 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { z } from 'zod';
 import { zTrackBpm } from '../../../api/generated/zod.gen';
 import { Button } from '../../../components/Button';
+import {
+  DialogTextField,
+  FormDialog,
+} from '../../../components/form/FormDialog';
 import { validateWithSchema } from '../../../components/form/validateWithSchema';
 import { usePlatform } from '../../../contexts/AppServicesContext';
 import { formatCount } from '../../../formatting/values';
 import { Fill, Row } from '../../../theme/layout';
 import { useEditor } from '../EditorContext';
-import { DialogTextField, FormDialog } from '../FormDialog';
 import { parseBpm } from '../numberText';
 import { PlayButton } from '../PlayButton';
 import { addTap, estimateTappedBpm } from './tapTempo';

@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { zMarkName } from '../../../api/generated/zod.gen';
+import {
+  DialogTextField,
+  FormDialog,
+} from '../../../components/form/FormDialog';
 import { validateWithSchema } from '../../../components/form/validateWithSchema';
 import { formatDuration } from '../../../formatting/values';
 import type { MarkFields } from '../../../reducers/trackDraftReducer';
 import { useEditor } from '../EditorContext';
-import { DialogTextField, FormDialog } from '../FormDialog';
 import { formatPosition, parsePosition } from '../numberText';
 
 interface MarkDialogProps {

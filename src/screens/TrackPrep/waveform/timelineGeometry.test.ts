@@ -24,7 +24,7 @@ it('snaps by distance on screen, so zooming in allows any position', () => {
   expect(snapToNearbyBeat(GRID, 630, 0.64)).toBe(630);
 });
 
-it('stays in place after a slow release', () => {
+it('keeps its position after a slow release', () => {
   expect(computeFling(GRID, 5300, 0.1, 100).targetMs).toBe(5300);
 });
 

@@ -1,3 +1,5 @@
+import { clamp } from 'react-native-reanimated';
+
 /** About two bars across a phone. */
 const DEFAULT_POINTS_PER_MS = 0.08;
 export const MIN_POINTS_PER_MS = DEFAULT_POINTS_PER_MS / 16;
@@ -21,8 +23,9 @@ export function removeStretch({ pointsPerMs }: Zoom): Zoom {
 }
 
 export function scaleZoom(zoom: Zoom, factor: number): Zoom {
-  const pointsPerMs = Math.min(
-    Math.max(zoom.pointsPerMs * factor, MIN_POINTS_PER_MS),
+  const pointsPerMs = clamp(
+    zoom.pointsPerMs * factor,
+    MIN_POINTS_PER_MS,
     MAX_POINTS_PER_MS,
   );
   const stretch = pointsPerMs / zoom.tilePointsPerMs;

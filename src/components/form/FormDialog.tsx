@@ -4,14 +4,14 @@ import {
   type FormikConfig,
   type FormikValues,
 } from 'formik';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { Dialog } from '../../components/Dialog';
-import { DialogActions } from '../../components/DialogActions';
-import {
-  FormTextField,
-  type FormTextFieldProps,
-} from '../../components/form/FormTextField';
+import { usePlatform } from '../../contexts/AppServicesContext';
+import { SAVE_FAILURE_MESSAGE } from '../../formatting/errorMessages';
+import { Banner } from '../Banner';
+import { Dialog } from '../Dialog';
+import { DialogActions } from '../DialogActions';
+import { FormTextField, type FormTextFieldProps } from './FormTextField';
 
 interface FormDialogProps<Values> extends Pick<
   FormikConfig<Values>,
@@ -19,23 +19,34 @@ interface FormDialogProps<Values> extends Pick<
 > {
   title: string;
   message?: string;
+  confirmLabel?: string;
   children: ReactNode;
+  /** The dialog then closes, unless this throws. */
   onSubmit(values: Values): void;
   onClose(): void;
 }
 
-/** Once a field has changed, only Cancel and Done close the dialog, so a stray tap loses no text. */
+/** Once a field has changed, only its buttons close the dialog, so a stray tap loses no text. */
 export function FormDialog<Values extends FormikValues>({
   title,
   message,
+  confirmLabel = 'Done',
   children,
   onSubmit,
   onClose,
   ...formConfig
 }: FormDialogProps<Values>) {
+  const { crashReporter } = usePlatform();
+  const [hasFailed, setHasFailed] = useState(false);
+
   function submitValues(values: Values) {
-    onSubmit(values);
-    onClose();
+    try {
+      onSubmit(values);
+      onClose();
+    } catch (error) {
+      crashReporter.reportError(error, 'submitDialog');
+      setHasFailed(true);
+    }
   }
 
   return (
@@ -47,8 +58,9 @@ export function FormDialog<Values extends FormikValues>({
           onClose={dirty ? () => Keyboard.dismiss() : onClose}
         >
           {children}
+          {hasFailed && <Banner tone="error" message={SAVE_FAILURE_MESSAGE} />}
           <DialogActions
-            confirmButton={{ label: 'Done', onPress: submitForm }}
+            confirmButton={{ label: confirmLabel, onPress: submitForm }}
             onCancel={onClose}
           />
         </Dialog>
