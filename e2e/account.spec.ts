@@ -1,10 +1,5 @@
-import {
-  getButton,
-  getText,
-  pressButton,
-  signInToNewAccount,
-  submitCredentials,
-} from './support/app';
+import { signInToNewAccount, submitCredentials } from './support/account';
+import { getButton, getText, pressButton } from './support/app';
 import { expect, test } from './support/test';
 
 async function openAccount(page, fields) {
@@ -67,7 +62,7 @@ test('a deleted account cannot sign in', async ({ page }) => {
 });
 
 test("deletion erases the account's data on the phone", async ({ page }) => {
-  const { user } = await openAccount(page);
+  const { user } = await openAccount(page, { hasCatalog: true });
   await expect.poll(() => countLocalItems(page, user.id)).toBeGreaterThan(0);
 
   await deleteAccount(page);

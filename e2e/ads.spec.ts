@@ -1,3 +1,4 @@
+import { signInToNewAccount } from './support/account';
 import {
   fillField,
   getButton,
@@ -6,16 +7,17 @@ import {
   LANDSCAPE_VIEWPORT,
   pressButton,
   setOutcomes,
-  signInToNewAccount,
 } from './support/app';
-import { expectTrackStatus, getTrackRow } from './support/library';
+import {
+  expectTrackStatus,
+  getTrackRow,
+  searchLockedTrack,
+} from './support/library';
 import { expect, test } from './support/test';
 
 async function openUnlockDialog(page) {
-  const account = await signInToNewAccount(page);
-  const { tracks } = await account.sendRequest('GET', '/tracks');
-  const { id, title } = tracks.find(track => track.locked);
-  await fillField(page, 'Search', title);
+  const account = await signInToNewAccount(page, { hasCatalog: true });
+  const { id, title } = await searchLockedTrack(page, account);
   await getTrackRow(page, title).click();
   const fetchTrack = () => account.sendRequest('GET', `/tracks/${id}`);
   return { title, fetchTrack };
@@ -39,13 +41,18 @@ test('closing the video early keeps the track locked', async ({ page }) => {
   expect((await fetchTrack()).locked).toBe(true);
 });
 
-test('a failed unlock request needs no second video', async ({ page }) => {
+test('a failed unlock request needs no second video, also after a restart', async ({
+  page,
+}) => {
   const { title } = await openUnlockDialog(page);
   await setOutcomes(page, { network: 'fail' });
   await pressButton(page, 'Watch video');
   await expect(getButton(page, 'Unlock')).toHaveAttribute('aria-busy', 'false');
 
   await setOutcomes(page, { network: 'succeed', ads: 'fail' });
+  await page.reload();
+  await fillField(page, 'Search', title);
+  await getTrackRow(page, title).click();
   await pressButton(page, 'Unlock');
 
   await expect(getText(page, `You unlocked ${title}.`)).toBeVisible();

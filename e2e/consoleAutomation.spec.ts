@@ -1,11 +1,11 @@
-import { getButton, pressButton } from './support/app';
 import {
   expectValue,
+  getButton,
   getControl,
-  getDrawnPositionsMs,
-  openConsole,
+  pressButton,
   tapControl,
-} from './support/console';
+} from './support/app';
+import { getDrawnPositionsMs, openConsole } from './support/console';
 import { expect, test } from './support/test';
 import { expectAudibleTones } from './support/tones';
 

@@ -1,11 +1,14 @@
-import { getButton, pressButton } from './support/app';
 import {
   expectValue,
+  getButton,
   getControl,
+  pressButton,
+  tapControl,
+} from './support/app';
+import {
   getDrawnPositionMs,
   getDrawnPositionsMs,
   openConsole,
-  tapControl,
 } from './support/console';
 import { expect, test } from './support/test';
 import { expectAudibleTones } from './support/tones';
@@ -111,7 +114,8 @@ test('seeking into the last 30 seconds shows the end warning', async ({
 }) => {
   await openConsole(page, { A: {} });
   const overview = getControl(page, 'Deck A position');
-  const { width } = await overview.boundingBox();
+  const { width, height } = await overview.boundingBox();
+  expect(height).toBe(44);
 
   await overview.tap({ position: { x: width * 0.31, y: 12 } });
   await expectValue(page, 'Deck A position', '0:12 of 0:40');

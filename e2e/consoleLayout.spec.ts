@@ -1,5 +1,5 @@
-import { getButton, getText, pressButton } from './support/app';
-import { loadDeck, openConsole, tapControl } from './support/console';
+import { getButton, getText, pressButton, tapControl } from './support/app';
+import { loadDeck, openConsole } from './support/console';
 import { expect, test } from './support/test';
 import { createTouchscreen } from './support/touchscreen';
 

@@ -1,10 +1,10 @@
-import { pressButton } from './support/app';
 import {
   expectValue,
   getControl,
-  openConsole,
+  pressButton,
   tapControl,
-} from './support/console';
+} from './support/app';
+import { openConsole } from './support/console';
 import { expect, test } from './support/test';
 import { expectAudibleTones } from './support/tones';
 import { createTouchscreen } from './support/touchscreen';

@@ -1,13 +1,14 @@
+import { signInToNewAccount } from './support/account';
 import {
+  expectValue,
   fillField,
   getButton,
+  getControl,
   getHeading,
   getText,
   pressButton,
   setOutcomes,
-  signInToNewAccount,
 } from './support/app';
-import { expectValue, getControl } from './support/console';
 import { expectTrackStatus, getTrackRow } from './support/library';
 import { expect, test } from './support/test';
 

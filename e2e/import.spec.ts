@@ -1,16 +1,12 @@
-import {
-  getButton,
-  getHeading,
-  getText,
-  pressButton,
-  signInToNewAccount,
-} from './support/app';
+import { signInToNewAccount } from './support/account';
+import { getButton, getHeading, getText, pressButton } from './support/app';
 import {
   createMp3File,
   expectTrackStatus,
   getJobCard,
   getTrackRow,
   importFile,
+  selectTab,
 } from './support/library';
 import { expect, test } from './support/test';
 
@@ -18,7 +14,7 @@ test('a 3-minute mp3 becomes a ready track with four stems, and usage reads 1/3'
   page,
 }) => {
   const title = 'Été 50% #2 (микс)';
-  const account = await signInToNewAccount(page);
+  const account = await signInToNewAccount(page, { hasCatalog: true });
   await account.sendRequest('POST', '/dev/jobs/hold-next');
 
   await importFile(page, createMp3File(`${title}.mp3`, 180));
@@ -84,6 +80,39 @@ test('a failed separation is not counted, and Retry finishes it', async ({
 
   await expect(getButton(page, 'Open Demo')).toBeVisible();
   await expect(getText(page, '1/3')).toBeVisible();
+});
+
+test('a failed import can be retried after its job has left the job list', async ({
+  page,
+}) => {
+  const account = await signInToNewAccount(page);
+  await account.sendRequest('POST', '/dev/jobs/fail-next');
+  await importFile(page, createMp3File('Demo.mp3', 10));
+  await expect(getJobCard(page, 'Demo')).toContainText('could not be finished');
+  await page.route('**/api/jobs', route =>
+    route.fulfill({ json: { jobs: [] } }),
+  );
+  await page.reload();
+  await selectTab(page, 'My Tracks');
+  await expectTrackStatus(page, 'Demo', 'Not separated');
+  await page.unroute('**/api/jobs');
+
+  await pressButton(page, 'Retry Demo');
+
+  await expectTrackStatus(page, 'Demo', 'Ready');
+});
+
+test('an import that cannot be saved shows a message', async ({ page }) => {
+  await signInToNewAccount(page);
+  await page.evaluate(() => {
+    window.previewServices.libraryStore.jobs.saveRecords = () => {
+      throw new Error('ENOSPC');
+    };
+  });
+
+  await importFile(page, createMp3File('Demo.mp3', 10));
+
+  await expect(getText(page, 'Couldn’t save')).toBeVisible();
 });
 
 test('denied picker access is explained and leads back to the Library', async ({

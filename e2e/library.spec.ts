@@ -1,31 +1,24 @@
+import { signInToNewAccount } from './support/account';
 import {
-  createAccount,
   fillField,
   getButton,
   getHeading,
   getText,
   LANDSCAPE_VIEWPORT,
   pressButton,
-  signIn,
-  signInToNewAccount,
 } from './support/app';
 import {
   expectTrackStatus,
   getTrackRow,
-  measureOutputPeak,
   runTrackAction,
+  searchLockedTrack,
   selectTab,
 } from './support/library';
 import { expect, test } from './support/test';
+import { measureOutputPeak } from './support/tones';
 
-async function openOwnTracks(page, tracks) {
-  const account = await createAccount(page);
-  for (const track of tracks)
-    await account.sendRequest('POST', '/dev/tracks', {
-      durationMs: 10_000,
-      ...track,
-    });
-  await signIn(page, account);
+async function openOwnTracks(page, tracks, options) {
+  const account = await signInToNewAccount(page, { tracks, ...options });
   await selectTab(page, 'My Tracks');
   return account;
 }
@@ -37,7 +30,7 @@ function getTrackRows(container) {
 test('a new account has an empty My Tracks with both ways to add a track', async ({
   page,
 }) => {
-  await openOwnTracks(page, []);
+  await openOwnTracks(page, [], { hasCatalog: true });
 
   await expect(getButton(page, 'Import a song')).toBeVisible();
   await expect(getButton(page, 'Generate a track')).toBeVisible();
@@ -45,10 +38,14 @@ test('a new account has an empty My Tracks with both ways to add a track', async
 });
 
 test('the list is sorted and searched', async ({ page }) => {
-  await openOwnTracks(page, [
-    { title: 'Harbour Lights', bpm: 90, key: '9A' },
-    { title: 'Golden Hour', bpm: 124, key: '8A' },
-  ]);
+  await openOwnTracks(
+    page,
+    [
+      { title: 'Harbour Lights', bpm: 90, key: '9A' },
+      { title: 'Golden Hour', bpm: 124, key: '8A' },
+    ],
+    { hasCatalog: true },
+  );
 
   await pressButton(page, 'Sort');
   await page.getByRole('radio', { name: 'BPM' }).click();
@@ -62,10 +59,8 @@ test('the list is sorted and searched', async ({ page }) => {
 });
 
 test('a locked track can be auditioned', async ({ page }) => {
-  const account = await signInToNewAccount(page);
-  const { tracks } = await account.sendRequest('GET', '/tracks');
-  const { title } = tracks.find(track => track.locked);
-  await fillField(page, 'Search', title);
+  const account = await signInToNewAccount(page, { hasCatalog: true });
+  const { title } = await searchLockedTrack(page, account);
 
   await pressButton(page, `Play ${title}`);
   await expect.poll(() => measureOutputPeak(page)).toBeGreaterThan(0.01);
@@ -108,7 +103,7 @@ test('a track is deleted only after confirmation', async ({ page }) => {
 test('Load pair fills both decks, and the Library leads back to the playing Console', async ({
   page,
 }) => {
-  await signInToNewAccount(page);
+  await signInToNewAccount(page, { hasCatalog: true });
 
   await pressButton(page, 'Load pair: House');
   await page.setViewportSize(LANDSCAPE_VIEWPORT);
@@ -124,11 +119,15 @@ test('Load pair fills both decks, and the Library leads back to the playing Cons
 test('Deck Load suggests what fits the other deck and offers to generate a match', async ({
   page,
 }) => {
-  await openOwnTracks(page, [
-    { title: 'Fitting', bpm: 124, key: '9A' },
-    { title: 'Clashing', bpm: 120, key: '2B' },
-    { title: 'Current', bpm: 120, key: '8A', isVocal: true },
-  ]);
+  await openOwnTracks(
+    page,
+    [
+      { title: 'Fitting', bpm: 124, key: '9A' },
+      { title: 'Clashing', bpm: 120, key: '2B' },
+      { title: 'Current', bpm: 120, key: '8A', isVocal: true },
+    ],
+    { hasCatalog: true },
+  );
   await runTrackAction(page, 'Current', 'Load on deck A');
   await page.setViewportSize(LANDSCAPE_VIEWPORT);
 

@@ -1,24 +1,22 @@
+import { createAccount, signIn, signInToNewAccount } from './support/account';
 import {
-  createAccount,
   getButton,
   getHeading,
   LANDSCAPE_VIEWPORT,
   pressButton,
   setOutcomes,
-  signIn,
-  signInToNewAccount,
 } from './support/app';
 import {
   createMp3File,
   expectTrackStatus,
   getJobCard,
   importFile,
-  measureOutputPeak,
   refuseRequests,
   runTrackAction,
   selectTab,
 } from './support/library';
 import { expect, test } from './support/test';
+import { measureOutputPeak } from './support/tones';
 
 async function openInConsole(page, title) {
   await selectTab(page, 'My Tracks');
@@ -75,7 +73,7 @@ test('without a server a restart still mixes and saves a mark, which later reach
 });
 
 test('Import says that it needs a connection', async ({ page }) => {
-  await signInToNewAccount(page);
+  await signInToNewAccount(page, { hasCatalog: true });
   await expect(getHeading(page, 'House')).toBeVisible();
   await setOutcomes(page, { network: 'offline' });
 
@@ -89,7 +87,7 @@ test('Import says that it needs a connection', async ({ page }) => {
 test('an import whose upload loses its response finishes after a restart and counts once', async ({
   page,
 }) => {
-  const account = await signInToNewAccount(page);
+  const account = await signInToNewAccount(page, { hasCatalog: true });
   await page.evaluate(() => {
     const { fileStore } = window.previewServices;
     const { uploadFile } = fileStore;
@@ -109,7 +107,7 @@ test('an import whose upload loses its response finishes after a restart and cou
 test('an import that goes offline during separation finishes on reconnect and counts once', async ({
   page,
 }) => {
-  const account = await signInToNewAccount(page);
+  const account = await signInToNewAccount(page, { hasCatalog: true });
   await account.sendRequest('POST', '/dev/jobs/hold-next');
   await importFile(page, createMp3File('Demo.mp3', 10));
   await expect(getJobCard(page, 'Demo')).toContainText('Separating');
@@ -126,7 +124,7 @@ test('an import that goes offline during separation finishes on reconnect and co
 test('an import whose download is cut off finishes after a restart and counts once', async ({
   page,
 }) => {
-  const account = await signInToNewAccount(page);
+  const account = await signInToNewAccount(page, { hasCatalog: true });
   const acceptRequests = await refuseRequests(page, /stems\/[^/]*3\.\w+$/);
   await importFile(page, createMp3File('Demo.mp3', 10));
   await expect(getJobCard(page, 'Demo')).toContainText('Reconnecting');

@@ -1,18 +1,16 @@
 import { execFileSync } from 'node:child_process';
 import {
+  expectValue,
   fillField,
   getButton,
+  getControl,
   getHeading,
   getText,
   PORTRAIT_VIEWPORT,
   pressButton,
-} from './support/app';
-import {
-  expectValue,
-  getControl,
-  openConsole,
   tapControl,
-} from './support/console';
+} from './support/app';
+import { openConsole } from './support/console';
 import { expect, test } from './support/test';
 import { expectAudibleTones, findAudibleTones } from './support/tones';
 
@@ -82,6 +80,8 @@ test('a recording can be renamed and deleted', async ({ page }) => {
   await pressButton(page, 'Save');
   await expect(getText(page, 'Enter a name')).toBeVisible();
   await fillField(page, 'Name', ' Été (микс) ');
+  // A tap outside the dialog must not discard the text.
+  await page.touchscreen.tap(4, 4);
   await pressButton(page, 'Save');
   await expectValue(page, 'Position in Été (микс)', /^0:00 of/);
 

@@ -1,14 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import {
   createAccount,
+  signInToNewAccount,
+  submitCredentials,
+} from './support/account';
+import {
   fillField,
   getButton,
   getHeading,
   getText,
   openApp,
   pressButton,
-  signInToNewAccount,
-  submitCredentials,
 } from './support/app';
 import { expect, test } from './support/test';
 

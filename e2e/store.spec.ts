@@ -1,10 +1,5 @@
-import {
-  getButton,
-  getText,
-  pressButton,
-  setOutcomes,
-  signInToNewAccount,
-} from './support/app';
+import { signInToNewAccount } from './support/account';
+import { getButton, getText, pressButton, setOutcomes } from './support/app';
 import { expect, test } from './support/test';
 
 const BUY_50_CREDITS = 'Buy 50 credits for $3.99';

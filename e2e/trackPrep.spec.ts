@@ -1,16 +1,17 @@
+import { signInToNewAccount } from './support/account';
 import {
-  createAccount,
+  expectValue,
   fillField,
   getButton,
+  getControl,
   getHeading,
   getText,
   pressButton,
   setOutcomes,
-  signIn,
 } from './support/app';
-import { expectValue, getControl } from './support/console';
-import { getTrackRow, measureOutputPeak, selectTab } from './support/library';
+import { getTrackRow, selectTab } from './support/library';
 import { expect, test } from './support/test';
+import { measureOutputPeak } from './support/tones';
 import { createTouchscreen } from './support/touchscreen';
 
 const MARKS = [
@@ -19,17 +20,11 @@ const MARKS = [
 ];
 
 async function signInWithTrack(page, fields) {
-  const account = await createAccount(page);
-  const track = await account.sendRequest('POST', '/dev/tracks', {
-    title: 'Demo',
-    bpm: 120,
-    durationMs: 10_000,
-    marks: MARKS,
-    ...fields,
+  const { sendRequest, trackIds } = await signInToNewAccount(page, {
+    tracks: [{ title: 'Demo', bpm: 120, marks: MARKS, ...fields }],
   });
-  await signIn(page, account);
   return {
-    fetchTrack: () => account.sendRequest('GET', `/tracks/${track.id}`),
+    fetchTrack: () => sendRequest('GET', `/tracks/${trackIds[0]}`),
   };
 }
 

@@ -24,6 +24,22 @@ export async function fillField(page, label, text) {
   await page.getByRole('textbox', { name: label, exact: true }).fill(text);
 }
 
+export function getControl(page, label) {
+  return page.getByLabel(label, { exact: true }).first();
+}
+
+/** Also taps a control that is disabled, as a finger can. */
+export async function tapControl(page, label) {
+  await getControl(page, label).tap({ force: true });
+}
+
+export async function expectValue(page, label, valueText) {
+  await expect(getControl(page, label)).toHaveAttribute(
+    'aria-valuetext',
+    valueText,
+  );
+}
+
 export async function openApp(page) {
   await page.goto('/app.html');
 }
@@ -34,38 +50,4 @@ export async function setOutcomes(page, outcomes) {
     state => window.previewServices.controlStore.setState(state),
     outcomes,
   );
-}
-
-/** Creates an account on the server. Its `sendRequest` calls the API as that account. */
-export async function createAccount(page, fields = {}) {
-  const response = await page.request.post('/api/dev/users', { data: fields });
-  const account = await response.json();
-  async function sendRequest(method, path, data) {
-    const result = await page.request.fetch(`/api${path}`, {
-      method,
-      data,
-      headers: { Authorization: `Bearer ${account.token}` },
-      failOnStatusCode: true,
-    });
-    return result.status() === 204 ? null : result.json();
-  }
-  return { ...account, sendRequest };
-}
-
-export async function submitCredentials(page, { email, password }) {
-  await fillField(page, 'E-mail', email);
-  await fillField(page, 'Password', password);
-  await page.keyboard.press('Enter');
-}
-
-export async function signIn(page, account) {
-  await openApp(page);
-  await submitCredentials(page, account);
-  await expect(getHeading(page, 'Library')).toBeVisible();
-}
-
-export async function signInToNewAccount(page, fields) {
-  const account = await createAccount(page, fields);
-  await signIn(page, account);
-  return account;
 }

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { getButton, pressButton } from './app';
+import { fillField, getButton, pressButton } from './app';
 import { expect } from './test';
 
 /** The row's accessible name lists the title, artist, tempo, key, Vocal label and status. */
@@ -51,13 +51,12 @@ export async function importFile(page, file, buttonName = 'Import') {
   await (await fileChooser).setFiles(file);
 }
 
-/** Returns the peak amplitude of the next 100 ms that reach the speakers. */
-export function measureOutputPeak(page) {
-  return page.evaluate(async () => {
-    const [left] =
-      await window.previewServices.audioBackend.captureOutput(4800);
-    return Math.max(...left);
-  });
+/** Filters the Crate to a locked track and returns that track. */
+export async function searchLockedTrack(page, account) {
+  const { tracks } = await account.sendRequest('GET', '/tracks');
+  const lockedTrack = tracks.find(track => track.locked);
+  await fillField(page, 'Search', lockedTrack.title);
+  return lockedTrack;
 }
 
 /** Makes the matching API requests fail as they do without a server. Returns the function that ends this. */

@@ -17,6 +17,8 @@ export const test = baseTest.extend({
       }
     });
     await runTest(page);
+    // A route handler that is still fetching would fail when the page closes.
+    if (!page.isClosed()) await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(logs).toEqual([]);
   },
 });

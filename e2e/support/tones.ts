@@ -1,7 +1,8 @@
+import { HEADROOM_GAIN } from '../../src/audio/mixer/SoftClipper';
 import { expect } from './test';
 
 /** Each stem of a fixture track is one sine. */
-export const STEM_TONES_HZ = {
+const STEM_TONES_HZ = {
   vocal: 880,
   drums: 1760,
   bass: 110,
@@ -12,8 +13,8 @@ const SAMPLE_RATE = 48_000;
 const WINDOW_FRAMES = 9600;
 /** Longer than a beat, because the drums sound only on the beat. */
 const CAPTURE_FRAMES = 3 * WINDOW_FRAMES;
-/** About 20 dB below a stem at the default master level. */
-const AUDIBLE_AMPLITUDE = 0.008;
+/** -44 dBFS before the master gain, which is `HEADROOM_GAIN` by default. */
+const AUDIBLE_AMPLITUDE = 0.006 * HEADROOM_GAIN;
 
 /** Returns the largest Hann-windowed DFT magnitude at `frequencyHz` over half-overlapping windows. */
 function measureToneAmplitude(samples, frequencyHz) {
@@ -47,6 +48,19 @@ export function findAudibleTones(samples, tonesHz = STEM_TONES_HZ) {
   );
 }
 
+function captureChannel(page, frameCount, channelIndex) {
+  return page.evaluate(
+    async ([count, index]) =>
+      (await window.previewServices.audioBackend.captureOutput(count))[index],
+    [frameCount, channelIndex],
+  );
+}
+
+/** Returns the peak amplitude of the next 100 ms of the left output channel. */
+export async function measureOutputPeak(page) {
+  return Math.max(...(await captureChannel(page, SAMPLE_RATE / 10, 0)));
+}
+
 /** Waits until exactly the tones named in `expectedNames` reach the speakers. */
 export async function expectAudibleTones(
   page,
@@ -54,12 +68,8 @@ export async function expectAudibleTones(
   { tonesHz = STEM_TONES_HZ, channelIndex = 0 } = {},
 ) {
   async function captureTones() {
-    const channels = await page.evaluate(
-      frameCount =>
-        window.previewServices.audioBackend.captureOutput(frameCount),
-      CAPTURE_FRAMES,
-    );
-    return findAudibleTones(channels[channelIndex], tonesHz);
+    const samples = await captureChannel(page, CAPTURE_FRAMES, channelIndex);
+    return findAudibleTones(samples, tonesHz);
   }
   await expect.poll(captureTones, { intervals: [0] }).toEqual(expectedNames);
 }

@@ -1,4 +1,4 @@
-import { getControl } from './console';
+import { getControl } from './app';
 
 /** Returns a function that puts one more finger on a control and returns that finger. */
 export async function createTouchscreen(page) {
