@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { CATALOG_PRESETS } from '../../src/catalog/presets.js';
@@ -16,6 +16,7 @@ import {
   type TrackPlan,
 } from '../../src/worker/generation/planTrack.js';
 import { renderStems } from '../../src/worker/generation/renderStems.js';
+import { resolveArgumentPath } from './resolveArgumentPath.js';
 import { WavWriter } from './WavWriter.js';
 
 const USAGE = `Usage: npm run generate:track -- --output-directory PATH
@@ -97,8 +98,7 @@ const directory =
   options['output-directory'] ??
   exitWithUsage('--output-directory is required');
 const plan = await planTrack();
-// npm runs a script in the package's directory, and gives the caller's in INIT_CWD.
-await writeTrack(plan, resolve(process.env.INIT_CWD ?? '', directory));
+await writeTrack(plan, resolveArgumentPath(directory));
 const { seed, genre, mood, energy, instruments, vocal } = plan.spec;
 console.log(
   JSON.stringify({

@@ -101,7 +101,10 @@ async function runFlite(directory: string, args: string[]): Promise<string> {
   return readFile(outputPath, 'utf8');
 }
 
-/** A direct call from WebAssembly takes V8's fast API path, where a garbage collection crashes Node 20. */
+/**
+ * A direct call from WebAssembly takes V8's fast API path, where a garbage collection can crash
+ * the process: https://github.com/nodejs/node/issues/46777
+ */
 function wrapSystemCalls({ wasiImport }: WASI) {
   return Object.fromEntries(
     Object.entries(wasiImport).map(([name, systemCall]) => [
