@@ -127,6 +127,21 @@ it('stops with an error when the entry cannot be saved', async () => {
   });
 });
 
+it('clears the error without starting a recording', async () => {
+  const { host, recorder, fileStore } = createTestRecorder();
+  fileStore.capacityByteCount = 0;
+  recorder.start();
+  await host.advance(9600);
+  expect(recorder.store.getState().error).toBe('writeFailed');
+
+  recorder.clearError();
+
+  expect(recorder.store.getState()).toEqual({
+    isRecording: false,
+    error: null,
+  });
+});
+
 it('continues in a new file without losing a frame at the length limit', async () => {
   const {
     channelA,

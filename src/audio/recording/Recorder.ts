@@ -84,6 +84,10 @@ export class Recorder {
     await this.closeFile();
   }
 
+  clearError(): void {
+    this.store.setState({ error: null });
+  }
+
   dispose(): void {
     this.player.stop();
     void this.stop();
