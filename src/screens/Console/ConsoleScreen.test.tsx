@@ -197,3 +197,13 @@ it('shows a notice when a new mark cannot be saved', async () => {
 
   expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
 });
+
+it("shows the recorder's error on one visit only", async () => {
+  const { store } = (await renderConsole()).engine.recorder;
+  act(() => store.setState({ error: 'writeFailed' }));
+  expect(screen.getByText(/Recording stopped/)).toBeOnTheScreen();
+
+  screen.unmount();
+
+  expect(store.getState().error).toBeNull();
+});

@@ -56,8 +56,10 @@ export function RecordButton() {
   );
 
   useEffect(() => {
-    if (error !== null) showRecordingNotice(FAILURE_NOTICE);
-  }, [error, showRecordingNotice]);
+    if (error === null) return;
+    showRecordingNotice(FAILURE_NOTICE);
+    return () => recorder.clearError();
+  }, [error, recorder, showRecordingNotice]);
 
   async function stopRecording() {
     await recorder.stop();
