@@ -31,7 +31,7 @@ export function QueryPlaceholder({
       <ErrorState
         title={errorTitle}
         message={errorMessage}
-        onRetry={() => void query.refetch()}
+        onRetry={() => query.refetch()}
       />
     );
   }

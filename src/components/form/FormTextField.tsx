@@ -14,7 +14,7 @@ export function FormTextField({ name, ...fieldProps }: FormTextFieldProps) {
       {...fieldProps}
       value={value}
       error={submitCount > 0 ? error : undefined}
-      onChangeText={text => void setValue(text)}
+      onChangeText={text => setValue(text)}
     />
   );
 }
