@@ -58,13 +58,19 @@ function restrictImports(files, patterns) {
   };
 }
 
+function includeMtsFiles(config) {
+  return config.files?.includes('**/*.ts')
+    ? { ...config, files: [...config.files, '**/*.mts'] }
+    : config;
+}
+
 module.exports = [
   {
     ignores: ['**/build/', '**/dist/', 'server/data/', 'src/api/generated/'],
   },
-  ...reactNativeConfig,
+  ...reactNativeConfig.map(includeMtsFiles),
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       curly: 'off',
       'no-void': ['error', { allowAsStatement: true }],

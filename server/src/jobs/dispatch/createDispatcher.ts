@@ -8,7 +8,12 @@ import type { TaskDispatcher } from './TaskDispatcher.js';
 export function createLocalDispatcher(config: Config): TaskDispatcher {
   const entryUrl = new URL(import.meta.resolve('../../worker/main.js'));
   const settings = JSON.stringify(getModelSettings(config));
-  return new LocalDispatcher(() => fork(entryUrl, [settings]));
+  // The speech synthesizer runs on node:wasi, which warns when it is imported.
+  const execArgv = [
+    ...process.execArgv,
+    '--disable-warning=ExperimentalWarning',
+  ];
+  return new LocalDispatcher(() => fork(entryUrl, [settings], { execArgv }));
 }
 
 export function createDispatcher(
