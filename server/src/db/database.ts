@@ -29,6 +29,19 @@ export function openDatabase(databasePath: string): Database {
   return database;
 }
 
+/**
+ * Runs `write` without waiting for the disk, so a power failure can lose it. The wait blocks every
+ * request, and it is long while a worker writes large files to the same file system.
+ */
+export function writeWithoutSync(database: Database, write: () => void): void {
+  database.$client.pragma('synchronous = NORMAL');
+  try {
+    write();
+  } finally {
+    database.$client.pragma('synchronous = FULL');
+  }
+}
+
 /** Returns a getter that prepares the statement once per connection. Building a query costs more than running it. */
 export function cacheStatement<Statement>(
   prepareStatement: (database: Database) => Statement,

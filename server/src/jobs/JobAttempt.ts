@@ -1,5 +1,6 @@
 import { mkdir } from 'node:fs/promises';
 import type { JobContext } from '../context.js';
+import { writeWithoutSync } from '../db/database.js';
 import type { JobRow } from '../db/schema.js';
 import { saveTrackMetadata } from '../tracks/updates.js';
 import {
@@ -70,7 +71,9 @@ export class JobAttempt {
         signal,
         onUpdate: update => {
           timer.refresh();
-          this.saveUpdate(update, outputDirectory);
+          writeWithoutSync(this.context.database, () =>
+            this.saveUpdate(update, outputDirectory),
+          );
         },
       });
     } finally {
