@@ -104,6 +104,17 @@ it('keeps its length in bars when the tempo changes during it', async () => {
   expect(crossfader.getPosition()).toBeCloseTo(-1 + (1 + 2 * 1.08) / 8, 3);
 });
 
+it('leaves the incoming tempo independent of the stopped deck once it ends', async () => {
+  const { harness, outgoing, incoming, transition } = await playOutgoingDeck();
+  transition.startTransition();
+  await harness.render(16.6);
+
+  outgoing.setTempoPct(8);
+  await harness.render(0.1);
+
+  expect(incoming.getRate()).toBeCloseTo(120 / 126, 6);
+});
+
 describe('cancelling', () => {
   it.each([
     ['cancelTransition', ({ transition }) => transition.cancelTransition()],

@@ -166,6 +166,8 @@ export class Transition {
     if (!crossfade || this.backend.getCurrentFrame() < crossfade.endFrame)
       return;
     this.clearCrossfade();
+    // Otherwise the stopped deck's tempo fader would change the deck that is being heard.
+    this.pair.sync.disableSync(crossfade.incomingDeckId);
     if (this.isOutgoingLoaded(crossfade))
       this.pair.runCommand(frame => crossfade.outgoing.playback.pause(frame));
   }
