@@ -1,3 +1,4 @@
+import { constants, setPriority } from 'node:os';
 import { execa } from 'execa';
 import { STEM_NAMES } from '../../models/stems.js';
 import { FFMPEG_BASE_ARGUMENTS, formatFfmpegPath } from '../decoding/ffmpeg.js';
@@ -29,7 +30,7 @@ export async function encodeSegments(
   inputPath: string,
   outputPaths: string[],
 ): Promise<void> {
-  await execa(
+  const encoder = execa(
     'ffmpeg',
     [
       FFMPEG_BASE_ARGUMENTS,
@@ -45,6 +46,9 @@ export async function encodeSegments(
       ]),
     ].flat(),
   );
+  // An inference thread that loses its core to the encoder stalls the other threads too.
+  if (encoder.pid) setPriority(encoder.pid, constants.priority.PRIORITY_LOW);
+  await encoder;
 }
 
 function getFilterGraph(segmentCount: number): string {
