@@ -1,6 +1,7 @@
-import { Modal, useWindowDimensions } from 'react-native';
+import { Modal, StyleSheet, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { DialogCard, type DialogCardProps } from './DialogCard';
+import { FadeInView } from './FadeInView';
 
 /** A modal dialog that is visible while it is mounted. */
 export function Dialog(props: DialogCardProps) {
@@ -16,7 +17,10 @@ export function Dialog(props: DialogCardProps) {
     >
       {/* On Android a modal is outside the app's root view. */}
       <GestureHandlerRootView>
-        <DialogCard {...props} />
+        {/* `animationType` would also delay the dismissal, during which iOS presents no other modal. */}
+        <FadeInView style={StyleSheet.absoluteFill}>
+          <DialogCard {...props} />
+        </FadeInView>
       </GestureHandlerRootView>
     </Modal>
   );

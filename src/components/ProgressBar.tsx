@@ -1,5 +1,6 @@
 import styled from 'styled-components/native';
 import type { ColorName } from '../theme/themes';
+import { SlidingView } from './SlidingView';
 
 const Frame = styled.View`
   height: 4px;
@@ -8,7 +9,7 @@ const Frame = styled.View`
   background-color: ${({ theme }) => theme.colors.border};
 `;
 
-const Bar = styled.View<{ $color: ColorName }>`
+const Bar = styled(SlidingView)<{ $color: ColorName }>`
   height: 4px;
   border-radius: 2px;
   background-color: ${({ theme, $color }) => theme.colors[$color]};
@@ -27,6 +28,7 @@ export function ProgressBar({
   color = 'accent',
 }: ProgressBarProps) {
   const percentage = Math.round(progress * 100);
+
   return (
     <Frame
       accessible
@@ -36,7 +38,7 @@ export function ProgressBar({
       aria-valuemax={100}
       aria-valuenow={percentage}
     >
-      <Bar $color={color} style={{ width: `${percentage}%` }} />
+      <Bar $color={color} offsetPct={percentage - 100} />
     </Frame>
   );
 }

@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { Pressable, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
+import { FadeInView } from '../../../components/FadeInView';
 import { Panel } from '../../../theme/layout';
 import { useConsole } from '../ConsoleContext';
 import { ConsoleMenu } from './ConsoleMenu';
@@ -10,7 +11,7 @@ import { KeyControls } from './KeyControls';
 /** The horizontal distance from the screen's centre to the button that opens each popover. */
 const ANCHOR_OFFSETS = { A: -116, menu: 72, B: 116 };
 
-const Overlay = styled.View`
+const Overlay = styled(FadeInView)`
   align-items: center;
 `;
 

@@ -1,10 +1,11 @@
 import { clamp } from 'react-native-reanimated';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
+import { FadeInView } from '../../../components/FadeInView';
 import { IconButton } from '../../../components/IconButton';
 import { useDeckState, useIsDeckReady } from '../../../hooks/audio/useEngine';
 import type { DeckId } from '../../../models/deck';
-import { Fill, Row } from '../../../theme/layout';
+import { Fill } from '../../../theme/layout';
 import { useConsole } from '../ConsoleContext';
 import { ConsoleText } from '../controls/ConsoleText';
 import { useDelayedValue } from '../useDelayedValue';
@@ -23,8 +24,10 @@ const HINT_MESSAGES: Record<HintName, string> = {
   transition: 'Press MIX to blend into the other deck',
 };
 
-const Callout = styled(Row)`
+const Callout = styled(FadeInView)`
   position: absolute;
+  flex-direction: row;
+  align-items: center;
   width: ${CALLOUT_WIDTH}px;
   padding: 5px 0px 5px 12px;
   gap: 0px;

@@ -3,9 +3,10 @@ import { AccessibilityInfo } from 'react-native';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { BANNER_TONES } from '../../../components/Banner';
+import { FadeInView } from '../../../components/FadeInView';
 import { Icon } from '../../../components/Icon';
 import { Touchable } from '../../../components/Touchable';
-import { Row, TOUCH_TARGET_SIZE } from '../../../theme/layout';
+import { TOUCH_TARGET_SIZE } from '../../../theme/layout';
 import { useConsole } from '../ConsoleContext';
 import { SECTION_GAP } from '../consoleLayout';
 import { ConsoleText } from '../controls/ConsoleText';
@@ -15,8 +16,10 @@ const MESSAGE_DURATION_MS = 5000;
 const OFFER_DURATION_MS = 15_000;
 const BAR_HEIGHT = TOUCH_TARGET_SIZE + 2;
 
-const Bar = styled(Row)`
+const Bar = styled(FadeInView)`
   position: absolute;
+  flex-direction: row;
+  align-items: center;
   align-self: center;
   max-width: 96%;
   height: ${BAR_HEIGHT}px;

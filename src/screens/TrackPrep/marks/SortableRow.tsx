@@ -11,9 +11,8 @@ import styled from 'styled-components/native';
 import { getSliderAccessibilityProps } from '../../../components/controls/getSliderAccessibilityProps';
 import { Icon } from '../../../components/Icon';
 import { usePlatform } from '../../../contexts/AppServicesContext';
+import { TRANSITION_TIMING } from '../../../theme/animation';
 import { TOUCH_TARGET_SIZE } from '../../../theme/layout';
-
-const SHIFT_ANIMATION = { duration: 150 };
 
 const styles = StyleSheet.create({
   row: { position: 'absolute', top: 0, left: 0, right: 0 },
@@ -61,7 +60,8 @@ export function SortableRow({
   const offsetStyle = useAnimatedStyle(() => ({
     transform: [
       {
-        translateY: dragY.get() ?? withTiming(index * height, SHIFT_ANIMATION),
+        translateY:
+          dragY.get() ?? withTiming(index * height, TRANSITION_TIMING),
       },
     ],
   }));
