@@ -1,58 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
-import Animated, { FadeInUp } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import styled from 'styled-components/native';
 import { useStore } from 'zustand';
-import {
-  useOverlayStore,
-  type Confirmation,
-  type Toast,
-} from '../contexts/OverlayContext';
-import { Panel } from '../theme/layout';
-import { Banner } from './Banner';
+import { useOverlayStore, type Confirmation } from '../contexts/OverlayContext';
 import { Dialog } from './Dialog';
 import { DialogActions } from './DialogActions';
-
-const TOAST_DURATION_MS = 4000;
-
-const ToastPosition = styled.View<{ $top: number }>`
-  position: absolute;
-  top: ${({ $top }) => $top}px;
-  width: 92%;
-  max-width: 420px;
-  align-self: center;
-  pointer-events: none;
-`;
-
-const ToastFrame = styled(Panel)`
-  border-width: 1px;
-  border-color: ${({ theme }) => theme.colors.border};
-`;
-
-function ToastView({ toast }: { toast: Toast }) {
-  const store = useOverlayStore();
-  const insets = useSafeAreaInsets();
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const timer = setTimeout(
-      () => store.setState({ toast: null }),
-      TOAST_DURATION_MS,
-    );
-    return () => clearTimeout(timer);
-  }, [store, toast]);
-
-  return (
-    <ToastPosition $top={insets.top + 6}>
-      <Animated.View entering={FadeInUp.duration(150)}>
-        <ToastFrame>
-          <Banner {...toast} />
-        </ToastFrame>
-      </Animated.View>
-    </ToastPosition>
-  );
-}
+import { ToastView } from './ToastView';
 
 function ConfirmationDialog({ options, resolve }: Confirmation) {
   return (

@@ -1,6 +1,16 @@
-import { createContext, useCallback, useState, type ReactNode } from 'react';
-import { createStore, type StoreApi } from 'zustand';
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, Keyboard } from 'react-native';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { usePlatform } from './AppServicesContext';
 import { useRequiredContext } from './useRequiredContext';
+
+const TOAST_DURATION_MS = 4000;
 
 export interface Toast {
   message: string;
@@ -31,6 +41,18 @@ export function OverlayProvider({ children }: { children: ReactNode }) {
   const [store] = useState(() =>
     createStore<OverlayState>(() => ({ toast: null, confirmation: null })),
   );
+  const toast = useStore(store, state => state.toast);
+
+  // The timer is here because the toast's view mounts again on every screen.
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      () => store.setState({ toast: null }),
+      TOAST_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [store, toast]);
+
   return <OverlayContext value={store}>{children}</OverlayContext>;
 }
 
@@ -40,9 +62,17 @@ export function useOverlayStore(): StoreApi<OverlayState> {
 
 export function useToast(): (message: string, tone?: Toast['tone']) => void {
   const store = useOverlayStore();
+  const { device } = usePlatform();
   return useCallback(
-    (message, tone = 'info') => store.setState({ toast: { message, tone } }),
-    [store],
+    (message, tone = 'info') => {
+      if (tone !== 'info')
+        device.playHaptic(tone === 'success' ? 'success' : 'error');
+      // The keyboard would cover the toast.
+      Keyboard.dismiss();
+      AccessibilityInfo.announceForAccessibility(message);
+      store.setState({ toast: { message, tone } });
+    },
+    [device, store],
   );
 }
 

@@ -32,7 +32,6 @@ function useVideoBlocker(): BannerProps | null {
 
 export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
   const { trackId } = route.params;
-  const { device } = usePlatform();
   const title = useTrack(trackId)?.title ?? 'this track';
   const blocker = useVideoBlocker();
   const showToast = useToast();
@@ -42,7 +41,6 @@ export function UnlockScreen({ navigation, route }: ScreenProps<'Unlock'>) {
     unlock.mutate(undefined, {
       onSuccess(outcome) {
         if (outcome !== 'unlocked') return;
-        device.playHaptic('success');
         showToast(`You unlocked ${title}.`, 'success');
         navigation.goBack();
       },
