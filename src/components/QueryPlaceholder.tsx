@@ -1,8 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { hasErrorCode } from '../api/ApiError';
 import { ERROR_MESSAGES, getErrorMessage } from '../formatting/errorMessages';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { LoadingState } from './LoadingState';
+
+function describeQueryError(error: Error | null): string {
+  return hasErrorCode(error, 'server_unreachable')
+    ? 'Can’t reach Splitwax. Check your connection.'
+    : getErrorMessage(error);
+}
 
 interface QueryPlaceholderProps {
   query: UseQueryResult;
@@ -14,7 +21,7 @@ interface QueryPlaceholderProps {
 export function QueryPlaceholder({
   query,
   errorTitle,
-  errorMessage = getErrorMessage(query.error),
+  errorMessage = describeQueryError(query.error),
 }: QueryPlaceholderProps) {
   if (query.isPaused) {
     return (

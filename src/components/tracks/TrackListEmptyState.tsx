@@ -11,7 +11,7 @@ function FirstSyncPlaceholder({ children }: { children: ReactNode }) {
   const query = useTracksQuery();
   if (query.isSuccess) return children;
   return (
-    <QueryPlaceholder query={query} errorTitle="Your library did not load" />
+    <QueryPlaceholder query={query} errorTitle="Couldn’t load your library" />
   );
 }
 

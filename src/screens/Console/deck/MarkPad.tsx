@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
+import { Blink } from '../../../components/Blink';
 import {
   useDeckState,
   useEngine,
   useIsDeckReady,
 } from '../../../hooks/audio/useEngine';
-import { Blink } from '../controls/Blink';
 import type { ConsoleTextVariant } from '../controls/ConsoleText';
 import { Pad } from '../controls/Pad';
 import { getDeckColor, type DeckProps } from '../deckStyles';
@@ -14,9 +14,19 @@ import { AddMarkPad } from './AddMarkPad';
 const PENDING_BLINK_PERIOD_MS = 340;
 const BORDER_AND_INSET_WIDTH = 8;
 
+/** Letters outside the Latin blocks come from the system font, which is not condensed. */
+const FALLBACK_CHARACTER_PATTERN = /[^ -\u024f]/g;
+const FALLBACK_EXTRA_WIDTH = 0.6;
+
+/** Returns the width of `word` in condensed characters. */
+function estimateWordLength(word: string): number {
+  const fallbackCount = word.match(FALLBACK_CHARACTER_PATTERN)?.length ?? 0;
+  return word.length + fallbackCount * FALLBACK_EXTRA_WIDTH;
+}
+
 /** Returns the largest text in which the longest word of `name` is likely to fit. */
 function getNameVariant(name: string, padWidth: number): ConsoleTextVariant {
-  const wordLengths = name.split(' ').map(word => word.length);
+  const wordLengths = name.split(' ').map(estimateWordLength);
   const characterWidth =
     (padWidth - BORDER_AND_INSET_WIDTH) / Math.max(...wordLengths);
   if (characterWidth >= 7) return 'name';

@@ -1,4 +1,5 @@
 import { getTempoRate } from '../../../audio/deck/DeckState';
+import { Blink } from '../../../components/Blink';
 import { useWaveform } from '../../../components/waveform/useWaveform';
 import { WaveformOverview } from '../../../components/waveform/WaveformOverview';
 import { formatDuration } from '../../../formatting/values';
@@ -7,7 +8,6 @@ import { useSampledState } from '../../../hooks/audio/useSampledState';
 import type { PlayableTrack } from '../../../models/PlayableTrack';
 import { Fill, Row } from '../../../theme/layout';
 import { useConsole } from '../ConsoleContext';
-import { Blink } from '../controls/Blink';
 import { ConsoleText } from '../controls/ConsoleText';
 import { getDeckColor, type DeckProps } from '../deckStyles';
 
