@@ -198,6 +198,17 @@ it('shows a notice when a new mark cannot be saved', async () => {
   expect(screen.getByText(/Couldn’t save/)).toBeOnTheScreen();
 });
 
+it('closes the notice of a MIX blocker when the blocker ends', async () => {
+  const { decks, transition } = (await renderConsole()).engine;
+  act(() => decks.B.store.setState({ status: 'empty', track: null }));
+  performAction('Mix', 'activate');
+  expect(screen.getByText(/Load a track on both decks/)).toBeOnTheScreen();
+
+  act(() => transition.store.setState({ blocker: null }));
+
+  expect(screen.queryByText(/Load a track on both decks/)).toBeNull();
+});
+
 it("shows the recorder's error on one visit only", async () => {
   const { store } = (await renderConsole()).engine.recorder;
   act(() => store.setState({ error: 'writeFailed' }));

@@ -9,6 +9,9 @@ import type { ColorName } from '../../../theme/themes';
 const SEGMENT_PITCH = 3;
 const SEGMENT_DASHES = [SEGMENT_PITCH - 1, 1];
 
+/** An unlit segment keeps a trace of its colour, which identifies a silent meter. */
+const COVER_OPACITY = 0.78;
+
 export const VerticalTrack = styled.View<{ $width: number }>`
   flex: 1;
   width: ${({ $width }) => $width}px;
@@ -49,7 +52,7 @@ export function LevelMeter({ width, color, getLevel }: LevelMeterProps) {
       <Animated.View
         style={[
           StyleSheet.absoluteFill,
-          { backgroundColor: colors.surfaceElevated },
+          { backgroundColor: colors.surfaceElevated, opacity: COVER_OPACITY },
           coverStyle,
         ]}
       />

@@ -5,9 +5,12 @@ import { Spinner } from '../../../components/Spinner';
 import { Touchable } from '../../../components/Touchable';
 import { useDeckState, useEngine } from '../../../hooks/audio/useEngine';
 import type { ColorName } from '../../../theme/themes';
+import { useConsole } from '../ConsoleContext';
 import { ConsoleText } from '../controls/ConsoleText';
 import { getDeckColor, type DeckProps } from '../deckStyles';
 import { ProgressRing } from './ProgressRing';
+
+const ICON_SIZE_FRACTION = 0.19;
 
 const Frame = styled(Touchable)`
   flex: 1;
@@ -27,6 +30,7 @@ const Label = styled.View<{ $color: ColorName }>`
 /** The label of a platter that is empty, loading or failed. Pressing it takes the next step. */
 export function PlatterStatus({ deckId, size }: DeckProps & { size: number }) {
   const navigation = useNavigation();
+  const { isExpanded } = useConsole().layout;
   const deck = useEngine().decks[deckId];
   const isLoading = useDeckState(deckId, state => state.status === 'loading');
   const failedTrack = useDeckState(deckId, state =>
@@ -55,8 +59,12 @@ export function PlatterStatus({ deckId, size }: DeckProps & { size: number }) {
         </Label>
       ) : (
         <Label $color={failedTrack ? 'error' : getDeckColor(deckId)}>
-          <Icon name={failedTrack ? 'refresh' : 'plus'} color="onFill" />
-          <ConsoleText variant="label" color="onFill">
+          <Icon
+            name={failedTrack ? 'refresh' : 'plus'}
+            size={Math.round(size * ICON_SIZE_FRACTION)}
+            color="onFill"
+          />
+          <ConsoleText variant={isExpanded ? 'number' : 'label'} color="onFill">
             {failedTrack ? 'RETRY' : 'LOAD'}
           </ConsoleText>
         </Label>

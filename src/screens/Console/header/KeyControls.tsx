@@ -5,6 +5,7 @@ import {
 } from '../../../audio/deck/DeckState';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { usePlatform } from '../../../contexts/AppServicesContext';
 import { formatCount } from '../../../formatting/values';
 import { useDeckState, useEngine } from '../../../hooks/audio/useEngine';
 import {
@@ -49,11 +50,17 @@ function KeyCompatibility({
 }
 
 export function KeyControls({ deckId }: DeckProps) {
+  const { device } = usePlatform();
   const deck = useEngine().decks[deckId];
   const soundingKey = useDeckState(deckId, getSoundingKey);
   const semitones = useDeckState(deckId, state => state.keyShiftSemitones);
   const isKeyLocked = useDeckState(deckId, state => state.isKeyLocked);
   if (soundingKey === null) return null;
+
+  function shiftKey(direction: -1 | 1) {
+    device.playHaptic('selection');
+    deck.setKeyShift(semitones + direction);
+  }
 
   return (
     <>
@@ -64,7 +71,7 @@ export function KeyControls({ deckId }: DeckProps) {
             label="Shift key down"
             variant="neutral"
             disabled={semitones <= -MAX_KEY_SHIFT_SEMITONES}
-            onPress={() => deck.setKeyShift(semitones - 1)}
+            onPress={() => shiftKey(-1)}
           />
           <Fill aria-live="polite">
             <Text variant="title" color={getDeckColor(deckId)} align="center">
@@ -79,7 +86,7 @@ export function KeyControls({ deckId }: DeckProps) {
             label="Shift key up"
             variant="neutral"
             disabled={semitones >= MAX_KEY_SHIFT_SEMITONES}
-            onPress={() => deck.setKeyShift(semitones + 1)}
+            onPress={() => shiftKey(1)}
           />
         </Row>
         <KeyCompatibility deckId={deckId} soundingKey={soundingKey} />

@@ -1,6 +1,7 @@
 import { Icon, type IconName } from '../../../components/Icon';
 import { ListRow } from '../../../components/ListRow';
 import { Touchable } from '../../../components/Touchable';
+import { usePlatform } from '../../../contexts/AppServicesContext';
 
 interface SwitchRowProps {
   icon: IconName;
@@ -11,11 +12,15 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps) {
+  const { device } = usePlatform();
   return (
     <Touchable
       role="switch"
       aria-checked={isOn}
-      onPress={() => onChange(!isOn)}
+      onPress={() => {
+        device.playHaptic('selection');
+        onChange(!isOn);
+      }}
     >
       <ListRow
         {...rowProps}

@@ -25,6 +25,10 @@ export function StemPad({ deckId, stem }: DeckProps & { stem: StemName }) {
     isStemEnabled(state, stem),
   );
   const isSoloed = useChannelState(deckId, state => state.stemSolos[stem]);
+  const isFadedOut = useChannelState(
+    deckId,
+    state => state.stemGains[stem] === 0,
+  );
   const soloTimerRef = useRef<ReturnType<typeof setTimeout> | null>(null);
   const { label, icon } = STEM_STYLES[stem];
 
@@ -62,6 +66,7 @@ export function StemPad({ deckId, stem }: DeckProps & { stem: StemName }) {
       color={stem}
       contentColor={stem}
       isOn={isReady && isEnabled}
+      activeVariant={isFadedOut ? 'tinted' : 'filled'}
       isDisabled={!isReady}
       holdAction={{
         label: isSoloed ? 'End solo' : 'Solo',

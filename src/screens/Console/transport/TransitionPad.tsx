@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { TransitionBlocker } from '../../../audio/Transition';
 import { useEngine } from '../../../hooks/audio/useEngine';
@@ -15,10 +16,19 @@ const BLOCKER_MESSAGES: Record<TransitionBlocker, string> = {
 
 export function TransitionPad() {
   const { transition } = useEngine();
-  const { hintStore } = useConsole();
+  const { store, hintStore } = useConsole();
   const showNotice = useNotice();
   const { incomingDeckId, blocker } = useStore(transition.store);
   const isRunning = incomingDeckId !== null;
+
+  // A blocker's notice closes when that blocker ends.
+  useEffect(() => {
+    if (blocker === null) return;
+    return () => {
+      if (store.getState().notice?.message === BLOCKER_MESSAGES[blocker])
+        showNotice(null);
+    };
+  }, [blocker, store, showNotice]);
 
   function toggleTransition() {
     if (isRunning) return transition.cancelTransition();
