@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
-import { Fill, MAX_CONTENT_WIDTH, SCREEN_PADDING } from '../theme/layout';
+import { Fill, SCREEN_PADDING } from '../theme/layout';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 const Background = styled.KeyboardAvoidingView`
@@ -19,9 +19,10 @@ const styles = StyleSheet.create({
   safeArea: {
     flex: 1,
     width: '100%',
-    maxWidth: MAX_CONTENT_WIDTH,
+    maxWidth: 640,
     alignSelf: 'center',
   },
+  wideSafeArea: { maxWidth: 1080 },
   scrollContent: {
     flexGrow: 1,
     gap: 16,
@@ -33,6 +34,8 @@ const styles = StyleSheet.create({
 interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** False for content that scrolls itself, such as a list; it then gets no padding. */
   isScrollable?: boolean;
+  /** Uses the width of a tablet, where other screens are a centred column. */
+  isWide?: boolean;
   /** Stays visible below the content and above the keyboard. */
   footer?: ReactNode;
   children: ReactNode;
@@ -42,6 +45,7 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
 export function Screen({
   title,
   isScrollable = true,
+  isWide = false,
   footer,
   children,
   ...headerProps
@@ -49,7 +53,7 @@ export function Screen({
   return (
     // An edge-to-edge Android window is not resized for the keyboard, so both platforms pad.
     <Background behavior="padding">
-      <SafeAreaView style={styles.safeArea}>
+      <SafeAreaView style={[styles.safeArea, isWide && styles.wideSafeArea]}>
         {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
         {isScrollable ? (
           <ScrollView

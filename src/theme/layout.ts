@@ -2,8 +2,6 @@ import styled from 'styled-components/native';
 
 export const TOUCH_TARGET_SIZE = 44;
 export const SCREEN_PADDING = 16;
-/** Portrait content is centred at this width on a tablet. */
-export const MAX_CONTENT_WIDTH = 640;
 
 export const Row = styled.View<{ $gap?: number }>`
   flex-direction: row;
@@ -27,6 +25,21 @@ export const Panel = styled.View<{ $padding?: number; $gap?: number }>`
   background-color: ${({ theme }) => theme.colors.surface};
   overflow: hidden;
 `;
+
+/** One row of a virtualized list. Consecutive rows look like one `Panel`. */
+export const PanelRow = styled.View<{ $isFirst: boolean; $isLast: boolean }>(
+  ({ theme, $isFirst, $isLast }) => {
+    const topRadius = $isFirst ? theme.radii.large : 0;
+    const bottomRadius = $isLast ? theme.radii.large : 0;
+    return {
+      borderTopLeftRadius: topRadius,
+      borderTopRightRadius: topRadius,
+      borderBottomLeftRadius: bottomRadius,
+      borderBottomRightRadius: bottomRadius,
+      backgroundColor: theme.colors.surface,
+    };
+  },
+);
 
 export const Divider = styled.View`
   height: 1px;

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import styled, { useTheme } from 'styled-components/native';
 import { usePlatform } from '../../contexts/AppServicesContext';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { useViewSize } from '../../hooks/useViewSize';
 import {
   areKeysCompatible,
@@ -15,7 +16,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { getWheelSegment } from './wheelGeometry';
 
-const MAX_DIAMETER = 304;
+const MAX_DIAMETERS = { phone: 304, tablet: 480 };
 /** Gives wheel number 8 the hue of the accent colour. */
 const HUE_OFFSET_DEGREES = 302;
 /** Saturation and lightness. */
@@ -26,7 +27,6 @@ const SEGMENT_TONES = {
 
 const Frame = styled.View`
   width: 100%;
-  max-width: ${MAX_DIAMETER}px;
   align-self: center;
   align-items: center;
   justify-content: center;
@@ -108,7 +108,7 @@ function KeyOption({
       <Text
         variant="heading"
         color={isSelected ? 'onFill' : 'text'}
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={1.15}
         style={{ transform: [{ rotate: `${-rotationDegrees}deg` }] }}
       >
         {camelotKey}
@@ -127,7 +127,8 @@ interface KeyWheelProps {
 function KeyWheelView({ value, gapColor, onChange }: KeyWheelProps) {
   const { device } = usePlatform();
   const { width, onLayout } = useViewSize();
-  const diameter = width || MAX_DIAMETER;
+  const maxDiameter = MAX_DIAMETERS[useIsTablet() ? 'tablet' : 'phone'];
+  const diameter = width || maxDiameter;
 
   function selectKey(key: CamelotKey) {
     device.playHaptic('selection');
@@ -138,7 +139,7 @@ function KeyWheelView({ value, gapColor, onChange }: KeyWheelProps) {
     <Frame
       role="radiogroup"
       aria-label="Key"
-      style={{ height: diameter }}
+      style={{ maxWidth: maxDiameter, height: diameter }}
       onLayout={onLayout}
     >
       <View style={StyleSheet.absoluteFill} aria-hidden>

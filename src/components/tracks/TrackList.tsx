@@ -4,8 +4,9 @@ import styled from 'styled-components/native';
 import { useStopAuditionOnBlur } from '../../hooks/library/useAudition';
 import { useLatestRef } from '../../hooks/useLatestRef';
 import type { Track } from '../../models/Track';
-import { Row, SCREEN_PADDING } from '../../theme/layout';
+import { Fill, PanelRow, Row, SCREEN_PADDING } from '../../theme/layout';
 import { Text } from '../Text';
+import { createTrackGrid, type TrackCell } from './trackGrid';
 import { TrackRow } from './TrackRow';
 
 export interface TrackSection {
@@ -13,6 +14,9 @@ export interface TrackSection {
   title: string;
   data: readonly Track[];
 }
+
+/** Fills the first screen, by column count. A section's header and footer each count as an item. */
+const INITIAL_ITEM_COUNTS = { 1: 16, 2: 24 };
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
@@ -23,22 +27,18 @@ const SectionTitle = styled(Text)`
   padding: 16px 0px 8px;
 `;
 
-const RowFrame = styled.View<{ $isFirst: boolean; $isLast: boolean }>(
-  ({ theme, $isFirst, $isLast }) => {
-    const topRadius = $isFirst ? theme.radii.large : 0;
-    const bottomRadius = $isLast ? theme.radii.large : 0;
-    return {
-      borderTopLeftRadius: topRadius,
-      borderTopRightRadius: topRadius,
-      borderBottomLeftRadius: bottomRadius,
-      borderBottomRightRadius: bottomRadius,
-      backgroundColor: theme.colors.surface,
-    };
-  },
-);
+const GridRow = styled.View`
+  flex-direction: row;
+  gap: 8px;
+`;
+
+const Cell = styled(PanelRow)`
+  flex: 1;
+`;
 
 interface TrackListProps {
   sections: TrackSection[];
+  columnCount?: 1 | 2;
   /** The tracks whose download a deck is waiting for. */
   pendingTrackIds: readonly string[];
   /** By track id. */
@@ -52,7 +52,13 @@ interface TrackListProps {
 }
 
 export function TrackList(props: TrackListProps) {
-  const { sections, pendingTrackIds, notes, renderSectionAction } = props;
+  const {
+    sections,
+    columnCount = 1,
+    pendingTrackIds,
+    notes,
+    renderSectionAction,
+  } = props;
   const onPressTrack = useLatestRef(props.onPressTrack);
   const pressTrack = useCallback(
     (track: Track) => onPressTrack.current(track),
@@ -60,42 +66,55 @@ export function TrackList(props: TrackListProps) {
   );
   useStopAuditionOnBlur();
 
+  const gridSections = sections
+    .filter(section => section.data.length > 0)
+    .map(section => ({
+      key: section.key,
+      trackSection: section,
+      data: createTrackGrid(section.data, columnCount),
+    }));
+
+  function renderCell({ track, isFirstInColumn, isLastInColumn }: TrackCell) {
+    return (
+      <Cell key={track.id} $isFirst={isFirstInColumn} $isLast={isLastInColumn}>
+        <TrackRow
+          track={track}
+          note={notes?.get(track.id)}
+          isPending={
+            pendingTrackIds.includes(track.id) &&
+            track.downloadState !== 'complete'
+          }
+          onPress={pressTrack}
+          onOpenActions={props.onOpenActions}
+        />
+      </Cell>
+    );
+  }
+
   return (
-    <SectionList<Track, TrackSection>
-      sections={sections.filter(section => section.data.length > 0)}
-      keyExtractor={track => track.id}
+    <SectionList
+      sections={gridSections}
       contentContainerStyle={styles.content}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       stickySectionHeadersEnabled={false}
-      initialNumToRender={16}
+      initialNumToRender={INITIAL_ITEM_COUNTS[columnCount]}
       windowSize={7}
       ListHeaderComponent={props.header}
       ListEmptyComponent={props.emptyState}
-      renderSectionHeader={({ section }) => (
+      renderSectionHeader={({ section: { trackSection } }) => (
         <Row>
           <SectionTitle variant="label" role="heading">
-            {section.title}
+            {trackSection.title}
           </SectionTitle>
-          {renderSectionAction?.(section)}
+          {renderSectionAction?.(trackSection)}
         </Row>
       )}
-      renderItem={({ item: track, index, section }) => (
-        <RowFrame
-          $isFirst={index === 0}
-          $isLast={index === section.data.length - 1}
-        >
-          <TrackRow
-            track={track}
-            note={notes?.get(track.id)}
-            isPending={
-              pendingTrackIds.includes(track.id) &&
-              track.downloadState !== 'complete'
-            }
-            onPress={pressTrack}
-            onOpenActions={props.onOpenActions}
-          />
-        </RowFrame>
+      renderItem={({ item: { cells } }) => (
+        <GridRow>
+          {cells.map(renderCell)}
+          {cells.length < columnCount && <Fill />}
+        </GridRow>
       )}
     />
   );

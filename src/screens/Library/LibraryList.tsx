@@ -13,9 +13,11 @@ import {
 } from '../../hooks/library/useDeckLoader';
 import { useTracklessJobs } from '../../hooks/library/useJobs';
 import type { TrackFilter } from '../../hooks/library/useTrackFilter';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { DECK_IDS } from '../../models/deck';
 import { isCatalogTrack, type Track } from '../../models/Track';
 import { Column } from '../../theme/layout';
+import { CatalogProgress } from './CatalogProgress';
 import { getLibrarySections, isPairSection } from './librarySections';
 import { LibraryShortcuts } from './LibraryShortcuts';
 import { LoadPairButton } from './LoadPairButton';
@@ -28,6 +30,7 @@ interface LibraryListProps {
 
 export function LibraryList({ filter, emptyState }: LibraryListProps) {
   const navigation = useNavigation();
+  const isTablet = useIsTablet();
   const showToast = useToast();
   const { loadDecks, pendingTrackIds } = useDeckLoader();
   const tracklessJobs = useTracklessJobs();
@@ -64,8 +67,12 @@ export function LibraryList({ filter, emptyState }: LibraryListProps) {
     );
   }
 
-  const hasHeader = filter.group === 'own' && !filter.isSearching;
-  const header = (
+  const isCatalog = filter.group === 'catalog';
+  const hasJobCards =
+    !isCatalog && !filter.isSearching && tracklessJobs.length > 0;
+  const header = isCatalog ? (
+    <CatalogProgress tracks={filter.tracks} />
+  ) : (
     <Column>
       <LibraryShortcuts />
       {tracklessJobs.map(job => (
@@ -78,11 +85,10 @@ export function LibraryList({ filter, emptyState }: LibraryListProps) {
       <TrackList
         key={filter.listKey}
         sections={getLibrarySections(filter)}
+        columnCount={isTablet ? 2 : 1}
         pendingTrackIds={pendingTrackIds}
-        header={hasHeader ? header : undefined}
-        emptyState={
-          hasHeader && tracklessJobs.length > 0 ? undefined : emptyState
-        }
+        header={filter.isSearching ? undefined : header}
+        emptyState={hasJobCards ? undefined : emptyState}
         renderSectionAction={renderLoadPairButton}
         onPressTrack={openTrack}
         onOpenActions={setSelectedTrack}

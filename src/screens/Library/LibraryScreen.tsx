@@ -41,6 +41,7 @@ export function LibraryScreen({ navigation, route }: ScreenProps<'Library'>) {
     <Screen
       title="Library"
       isRoot
+      isWide
       isScrollable={false}
       footer={<ConsoleBar onPress={() => navigation.navigate('Console')} />}
       actions={

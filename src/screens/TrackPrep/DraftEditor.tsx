@@ -69,6 +69,7 @@ export function DraftEditor({ track, onSaved }: DraftEditorProps) {
   return (
     <Screen
       title={draft.values.title}
+      isWide
       isScrollable={!isLoadable}
       actions={
         (isLoadable || hasChanges) && (

@@ -1,8 +1,9 @@
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import styled from 'styled-components/native';
 import { useStore } from 'zustand';
 import { useIsWaveformUnreadable } from '../../components/waveform/useWaveform';
 import { useEngine } from '../../hooks/audio/useEngine';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { Column, SCREEN_PADDING } from '../../theme/layout';
 import { DamagedDownload } from './DamagedDownload';
 import { DetailsSection } from './details/DetailsSection';
@@ -17,8 +18,14 @@ const Sections = styled(Column)`
   padding: 0px ${SCREEN_PADDING}px 12px;
 `;
 
+const styles = StyleSheet.create({
+  tabletRow: { flexDirection: 'row' },
+  tabletColumn: { flex: 1 },
+});
+
 /** The waveform does not scroll away, so it shows each edit and shares no gesture with the list. */
 export function EditorSections() {
+  const isTablet = useIsTablet();
   const { track } = useEditor();
   const isAudioUnreadable = useStore(
     useEngine().prepPlayer.store,
@@ -40,8 +47,14 @@ export function EditorSections() {
             <GridCheckBanner />
             <GridPanel />
           </Column>
-          <MarksSection />
-          <DetailsSection />
+          <Column $gap={16} style={isTablet && styles.tabletRow}>
+            <View style={isTablet && styles.tabletColumn}>
+              <MarksSection />
+            </View>
+            <View style={isTablet && styles.tabletColumn}>
+              <DetailsSection />
+            </View>
+          </Column>
         </Sections>
       </ScrollView>
     </>

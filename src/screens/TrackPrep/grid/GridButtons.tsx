@@ -13,9 +13,16 @@ import { useEditor } from '../EditorContext';
 
 const NUDGE_MS = 10;
 
+/** A longer label gets a wider button, and the row wraps when large text does not fit. */
 const Frame = styled(ButtonFrame)`
-  flex: 1;
+  flex-grow: 1;
+  min-width: ${TOUCH_TARGET_SIZE}px;
+  padding: 0px 3px;
   min-height: ${TOUCH_TARGET_SIZE}px;
+`;
+
+const ButtonRow = styled(Row)`
+  flex-wrap: wrap;
 `;
 
 const Label = styled(Text)`
@@ -28,9 +35,7 @@ function GridButton({
 }: TouchableProps & { text: string }) {
   return (
     <Frame {...touchableProps} $colors={BUTTON_VARIANTS.neutral}>
-      <Label variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-        {text}
-      </Label>
+      <Label variant="heading">{text}</Label>
     </Frame>
   );
 }
@@ -60,7 +65,7 @@ export function GridButtons() {
   );
 
   return (
-    <Row $gap={6}>
+    <ButtonRow $gap={6}>
       <GridButton
         text={`−${NUDGE_MS} ms`}
         aria-label={`Move grid ${NUDGE_MS} ms earlier`}
@@ -87,6 +92,6 @@ export function GridButtons() {
           })
         }
       />
-    </Row>
+    </ButtonRow>
   );
 }

@@ -1,6 +1,6 @@
 import { nanoid } from 'nanoid/non-secure';
 import { useState } from 'react';
-import styled from 'styled-components/native';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../../../components/Button';
 import { usePlatform } from '../../../contexts/AppServicesContext';
 import { useToast } from '../../../contexts/OverlayContext';
@@ -9,16 +9,16 @@ import { canAddMark } from '../../../reducers/trackDraftReducer';
 import { useEditor } from '../EditorContext';
 import { MarkDialog } from './MarkDialog';
 
-/** Wraps its label when large text leaves too little room in the row. */
-const ShrinkingButton = styled(Button)`
-  flex-shrink: 1;
-`;
+/** The window width that the transport bar needs for the full label at the default text size. */
+const FULL_LABEL_MIN_WIDTH = 360;
 
 export function AddMarkButton() {
   const { draft, dispatch, scrubber } = useEditor();
   const { marks } = draft.values;
   const { device } = usePlatform();
   const showToast = useToast();
+  const { width, fontScale } = useWindowDimensions();
+  const hasSpaceForLabel = width / fontScale >= FULL_LABEL_MIN_WIDTH;
   const [newMark, setNewMark] = useState<Mark | null>(null);
 
   function openDialog() {
@@ -34,10 +34,11 @@ export function AddMarkButton() {
 
   return (
     <>
-      <ShrinkingButton
+      <Button
         variant={canAddMark(marks) ? 'accent' : 'neutral'}
         icon="flag-plus"
-        label="Add mark"
+        aria-label="Add mark"
+        label={hasSpaceForLabel ? 'Add mark' : 'Mark'}
         onPress={openDialog}
       />
       {newMark && (

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { clamp } from 'react-native-reanimated';
 import { ListRow } from '../../../components/ListRow';
-import { MAX_FONT_SCALE, Text } from '../../../components/Text';
+import { Section } from '../../../components/Section';
+import { MAX_FONT_SCALE } from '../../../components/Text';
 import { useSampledState } from '../../../hooks/audio/useSampledState';
 import { MAX_MARK_COUNT, type Mark } from '../../../models/Mark';
 import { reorderMarks } from '../../../reducers/trackDraftReducer';
-import { Column, Fill, Panel, Row } from '../../../theme/layout';
+import { Panel } from '../../../theme/layout';
 import { useEditor } from '../EditorContext';
 import { MarkRow } from './MarkRow';
 import { SortableRow } from './SortableRow';
@@ -77,17 +78,7 @@ function MarkList() {
 export function MarksSection() {
   const markCount = useEditor().draft.values.marks.length;
   return (
-    <Column $gap={6}>
-      <Row>
-        <Fill>
-          <Text variant="label" color="textSecondary" role="heading">
-            Marks
-          </Text>
-        </Fill>
-        <Text variant="caption" color="textSecondary">
-          {markCount} of {MAX_MARK_COUNT}
-        </Text>
-      </Row>
+    <Section title="Marks" detail={`${markCount} of ${MAX_MARK_COUNT}`}>
       {markCount > 0 ? (
         <MarkList />
       ) : (
@@ -99,6 +90,6 @@ export function MarksSection() {
           />
         </Panel>
       )}
-    </Column>
+    </Section>
   );
 }

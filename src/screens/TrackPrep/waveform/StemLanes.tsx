@@ -5,6 +5,7 @@ import { Text } from '../../../components/Text';
 import type { Waveform } from '../../../components/waveform/peakLevels';
 import { ScrollingWaveform } from '../../../components/waveform/ScrollingWaveform';
 import { usePlayhead } from '../../../hooks/audio/usePlayhead';
+import { useIsTablet } from '../../../hooks/useIsTablet';
 import { useViewSize } from '../../../hooks/useViewSize';
 import { STEM_NAMES } from '../../../models/stems';
 import { Panel } from '../../../theme/layout';
@@ -15,9 +16,9 @@ import { MarkFlag } from './MarkFlag';
 import { ScrubArea, type ZoomProps } from './ScrubArea';
 import { getBeatsPerLine, RULER_HEIGHT } from './timelineGeometry';
 
-const LANE_TO_WINDOW_HEIGHT_RATIO = 0.059;
+const LANE_TO_WINDOW_HEIGHT_RATIOS = { phone: 0.059, tablet: 0.075 };
 const MIN_LANE_HEIGHT = 36;
-const MAX_LANE_HEIGHT = 80;
+const MAX_LANE_HEIGHT = 104;
 
 const LaneLabel = styled.View`
   position: absolute;
@@ -49,8 +50,10 @@ export function StemLanes({
   const playhead = usePlayhead(scrubber);
   const { width, onLayout } = useViewSize();
   const windowHeight = useWindowDimensions().height;
+  const heightRatio =
+    LANE_TO_WINDOW_HEIGHT_RATIOS[useIsTablet() ? 'tablet' : 'phone'];
   const laneHeight = clamp(
-    Math.round(windowHeight * LANE_TO_WINDOW_HEIGHT_RATIO),
+    Math.round(windowHeight * heightRatio),
     MIN_LANE_HEIGHT,
     MAX_LANE_HEIGHT,
   );
