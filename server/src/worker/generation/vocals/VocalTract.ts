@@ -26,16 +26,21 @@ interface TractFrame {
   rmsLevel: number;
 }
 
-const RESPONSE_BINS = Array.from(
-  { length: RESPONSE_SIZE / 2 + 1 },
-  (_, bin) => {
+interface ResponseBin {
+  /** The fractional bin of the speech's envelope that this bin reads. */
+  sourceBin: number;
+  logGain: number;
+}
+
+function createResponseBins(formantRatio: number): ResponseBin[] {
+  return Array.from({ length: RESPONSE_SIZE / 2 + 1 }, (_, bin) => {
     const frequencyHz = Math.max(bin, 0.5) * RESPONSE_BIN_HZ;
     return {
-      sourceBin: mirrorFrequency(frequencyHz) / ANALYSIS_BIN_HZ,
+      sourceBin: mirrorFrequency(frequencyHz / formantRatio) / ANALYSIS_BIN_HZ,
       logGain: Math.log(computeEqualizerGain(frequencyHz)),
     };
-  },
-);
+  });
+}
 
 function mirrorFrequency(frequencyHz: number): number {
   const { low, high } = MIRRORED_BAND_HZ;
@@ -60,8 +65,13 @@ function computeEqualizerGain(frequencyHz: number): number {
 export class VocalTract {
   private readonly frames = new Map<number, TractFrame>();
   private readonly window: Float32Array;
+  private readonly responseBins: ResponseBin[];
 
-  constructor(private readonly speech: Speech) {
+  constructor(
+    private readonly speech: Speech,
+    formantRatio: number,
+  ) {
+    this.responseBins = createResponseBins(formantRatio);
     this.window = createHannWindow(
       Math.round((WINDOW_PERIOD_COUNT * SPEECH_SAMPLE_RATE) / speech.pitchHz),
     );
@@ -71,7 +81,10 @@ export class VocalTract {
     const index = Math.round(timeSec / ANALYSIS_INTERVAL_SEC);
     const frame =
       this.frames.get(index) ??
-      createFrame(this.computeLogEnvelope(index * ANALYSIS_INTERVAL_SEC));
+      createFrame(
+        this.computeLogEnvelope(index * ANALYSIS_INTERVAL_SEC),
+        this.responseBins,
+      );
     this.frames.set(index, frame);
     return frame;
   }
@@ -115,9 +128,12 @@ export class VocalTract {
   }
 }
 
-function createFrame(logEnvelope: Float32Array): TractFrame {
+function createFrame(
+  logEnvelope: Float32Array,
+  responseBins: ResponseBin[],
+): TractFrame {
   const response = new Float32Array(RESPONSE_SIZE);
-  RESPONSE_BINS.forEach(({ sourceBin, logGain }, bin) => {
+  responseBins.forEach(({ sourceBin, logGain }, bin) => {
     const lowerBin = Math.floor(sourceBin);
     const slope = logEnvelope[lowerBin + 1] - logEnvelope[lowerBin];
     response[bin === RESPONSE_SIZE / 2 ? 1 : 2 * bin] =

@@ -19,7 +19,10 @@ describe.each(Object.entries(VOICES))('the %s voice', (_, voice) => {
   }));
   let samples;
   beforeAll(async () => {
-    const vocoder = new Vocoder(await synthesizeSpeech('see so far', voice));
+    const vocoder = new Vocoder(
+      await synthesizeSpeech('see so far', voice),
+      voice.formantRatio,
+    );
     samples = vocoder.renderPerformance(
       { notes, delivery: 'sung', detuneSemitones: 0 },
       new Random(1),

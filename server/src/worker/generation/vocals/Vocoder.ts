@@ -42,8 +42,11 @@ export class Vocoder {
   private readonly tract: VocalTract;
   private readonly vowelLevel: number;
 
-  constructor(private readonly speech: Speech) {
-    this.tract = new VocalTract(speech);
+  constructor(
+    private readonly speech: Speech,
+    formantRatio: number,
+  ) {
+    this.tract = new VocalTract(speech, formantRatio);
     this.vowelLevel = computeMean(
       speech.phonemes
         .filter(isVowel)

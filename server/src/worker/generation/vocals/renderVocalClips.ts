@@ -47,7 +47,7 @@ export async function renderVocalClips(
   const clips: Clip[] = [];
   for (const text of new Set(lines.map(line => line.text))) {
     const speech = await synthesizeSpeech(text, voice);
-    const vocoder = new Vocoder(speech);
+    const vocoder = new Vocoder(speech, voice.formantRatio);
     // A take starts this long before its first note, for its opening consonants.
     const [{ startSec: leadInSec }] = speech.phonemes.filter(isVowel);
     const renderTake = memoize((performance: Performance) =>
