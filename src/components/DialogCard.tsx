@@ -27,9 +27,22 @@ const Content = styled(Column)`
   gap: 16px;
 `;
 
+const Header = styled.View`
+  flex-direction: row;
+  gap: 12px;
+`;
+
+const Titles = styled.View`
+  flex: 1;
+  justify-content: center;
+  gap: 4px;
+`;
+
 export interface DialogCardProps {
   title: string;
   message?: string;
+  /** Shown before the title. */
+  art?: ReactNode;
   children: ReactNode;
   /** Called on a press outside the card and on the system's back or escape action. */
   onClose(): void;
@@ -39,6 +52,7 @@ export interface DialogCardProps {
 export function DialogCard({
   title,
   message,
+  art,
   children,
   onClose,
 }: DialogCardProps) {
@@ -58,14 +72,17 @@ export function DialogCard({
       >
         <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
           <Content>
-            <Column $gap={4}>
-              <Text variant="title" role="heading" numberOfLines={3}>
-                {title}
-              </Text>
-              {message !== undefined && (
-                <Text color="textSecondary">{message}</Text>
-              )}
-            </Column>
+            <Header>
+              {art}
+              <Titles>
+                <Text variant="title" role="heading" numberOfLines={3}>
+                  {title}
+                </Text>
+                {message !== undefined && (
+                  <Text color="textSecondary">{message}</Text>
+                )}
+              </Titles>
+            </Header>
             {children}
           </Content>
         </ScrollView>

@@ -7,7 +7,7 @@ import { useTrackStatus } from '../../hooks/library/useTrackStatus';
 import { isJobRetryable, type Job } from '../../models/Job';
 import { Panel, Row } from '../../theme/layout';
 import { Button } from '../Button';
-import { Icon } from '../Icon';
+import { IconTile } from '../IconTile';
 import { Text } from '../Text';
 import { TrackArt } from '../tracks/TrackArt';
 import { TrackFacts } from '../tracks/TrackFacts';
@@ -16,15 +16,6 @@ import { RemoveJobButton, RetryJobButtons } from './JobActions';
 import { JobSteps } from './JobSteps';
 
 const ART_SIZE = 56;
-
-const IconFrame = styled.View`
-  width: ${ART_SIZE}px;
-  height: ${ART_SIZE}px;
-  align-items: center;
-  justify-content: center;
-  border-radius: ${({ theme }) => theme.radii.medium}px;
-  background-color: ${({ theme }) => theme.colors.surfaceElevated};
-`;
 
 const Details = styled.View`
   flex: 1;
@@ -43,17 +34,16 @@ function JobCardView({ job }: { job: Job }) {
   return (
     <Panel role="group" aria-label={title} $padding={12} $gap={12}>
       <Row $gap={12}>
-        <IconFrame>
-          {track ? (
-            <TrackArt trackId={track.id} size={ART_SIZE} />
-          ) : (
-            <Icon
-              name={job.type === 'separate' ? 'file-music-outline' : 'creation'}
-              size={28}
-              color="textSecondary"
-            />
-          )}
-        </IconFrame>
+        {track ? (
+          <TrackArt trackId={track.id} size={ART_SIZE} />
+        ) : (
+          <IconTile
+            icon={job.type === 'separate' ? 'file-music-outline' : 'creation'}
+            size={ART_SIZE}
+            color="textSecondary"
+          />
+        )}
+
         <Details>
           <Text variant="heading" numberOfLines={2}>
             {title}

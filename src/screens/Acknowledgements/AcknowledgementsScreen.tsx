@@ -1,8 +1,9 @@
+import { Fragment } from 'react';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Section } from '../../components/Section';
 import { Text } from '../../components/Text';
-import { Panel } from '../../theme/layout';
+import { Divider, Panel } from '../../theme/layout';
 import { ACKNOWLEDGEMENTS } from './acknowledgements';
 
 export function AcknowledgementsScreen() {
@@ -14,8 +15,11 @@ export function AcknowledgementsScreen() {
       {ACKNOWLEDGEMENTS.map(({ title, entries }) => (
         <Section key={title} title={title}>
           <Panel>
-            {entries.map(entry => (
-              <ListRow key={entry.title} {...entry} />
+            {entries.map((entry, index) => (
+              <Fragment key={entry.title}>
+                {index > 0 && <Divider />}
+                <ListRow {...entry} />
+              </Fragment>
             ))}
           </Panel>
         </Section>

@@ -1,42 +1,26 @@
 import { useQuery } from '@tanstack/react-query';
 import { FlatList, StyleSheet } from 'react-native';
+import styled from 'styled-components/native';
 import { fetchLedger, LEDGER_QUERY_KEY } from '../../api/account';
-import type { LedgerEntry } from '../../api/generated/types.gen';
 import { Button } from '../../components/Button';
-import { CreditBalance } from '../../components/CreditBalance';
 import { EmptyState } from '../../components/EmptyState';
-import { ListRow } from '../../components/ListRow';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
+import { SessionExpiredBanner } from '../../components/SessionExpiredBanner';
 import { Text } from '../../components/Text';
 import { useAppServices } from '../../contexts/AppServicesContext';
-import { formatDate, formatSigned } from '../../formatting/values';
 import type { ScreenProps } from '../../navigation/routes';
-import { Divider } from '../../theme/layout';
-
-const REASON_STYLES = {
-  purchase: { title: 'Purchase', icon: 'cart-outline' },
-  generate: { title: 'Generated track', icon: 'creation' },
-  refund: { title: 'Refund', icon: 'undo-variant' },
-} as const;
+import { Column, Divider, PanelRow, SCREEN_PADDING } from '../../theme/layout';
+import { BalancePanel } from './BalancePanel';
+import { LedgerRow } from './LedgerRow';
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, paddingHorizontal: 4 },
+  content: { flexGrow: 1, padding: SCREEN_PADDING, paddingTop: 4 },
 });
 
-function LedgerRow({ entry: { reason, at, delta } }: { entry: LedgerEntry }) {
-  return (
-    <ListRow
-      {...REASON_STYLES[reason]}
-      detail={formatDate(at)}
-      accessory={
-        <Text variant="number" color={delta > 0 ? 'melody' : 'text'}>
-          {formatSigned(delta)}
-        </Text>
-      }
-    />
-  );
-}
+const ListTitle = styled(Text)`
+  margin-bottom: 8px;
+`;
 
 export function CreditHistoryScreen({
   navigation,
@@ -46,38 +30,54 @@ export function CreditHistoryScreen({
     queryKey: LEDGER_QUERY_KEY,
     queryFn: () => fetchLedger(apiClient),
   });
-  return (
-    <Screen
-      title="Credit history"
-      actions={<CreditBalance />}
-      isScrollable={false}
-    >
-      {ledgerQuery.data ? (
-        <FlatList
-          data={ledgerQuery.data.entries}
-          renderItem={({ item }) => <LedgerRow entry={item} />}
-          contentContainerStyle={styles.list}
-          ItemSeparatorComponent={Divider}
-          ListEmptyComponent={
-            <EmptyState
-              icon="history"
-              title="No credits yet"
-              message="Purchases, generated tracks and refunds appear here."
-            >
-              <Button
-                variant="accent"
-                label="Open the Store"
-                onPress={() => navigation.navigate('Store')}
-              />
-            </EmptyState>
-          }
-        />
-      ) : (
-        <QueryPlaceholder
-          query={ledgerQuery}
-          errorTitle="Could not load your history"
-        />
+  const entries = ledgerQuery.data?.entries ?? [];
+  const openStore = () => navigation.navigate('Store');
+
+  const header = (
+    <Column $gap={16}>
+      <SessionExpiredBanner />
+      {entries.length > 0 && (
+        <>
+          <BalancePanel onOpenStore={openStore} />
+          <ListTitle variant="label" color="textSecondary" role="heading">
+            Activity
+          </ListTitle>
+        </>
       )}
+    </Column>
+  );
+  const emptyState = ledgerQuery.data ? (
+    <EmptyState
+      icon="history"
+      title="No credits yet"
+      message="Purchases, generated tracks and refunds appear here."
+    >
+      <Button variant="accent" label="Get credits" onPress={openStore} />
+    </EmptyState>
+  ) : (
+    <QueryPlaceholder
+      query={ledgerQuery}
+      errorTitle="Couldn’t load your history"
+    />
+  );
+
+  return (
+    <Screen title="Credit history" isScrollable={false}>
+      <FlatList
+        data={entries}
+        renderItem={({ item, index }) => (
+          <PanelRow
+            $isFirst={index === 0}
+            $isLast={index === entries.length - 1}
+          >
+            {index > 0 && <Divider />}
+            <LedgerRow entry={item} />
+          </PanelRow>
+        )}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={header}
+        ListEmptyComponent={emptyState}
+      />
     </Screen>
   );
 }

@@ -31,7 +31,7 @@ export function DeleteAccountScreen() {
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: 'Delete your account?',
-      message: 'This cannot be undone.',
+      message: 'This can’t be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

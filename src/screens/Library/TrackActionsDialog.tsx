@@ -1,11 +1,15 @@
 import styled from 'styled-components/native';
 import { Dialog } from '../../components/Dialog';
 import { ListRow } from '../../components/ListRow';
+import { TrackArt } from '../../components/tracks/TrackArt';
 import { formatDuration } from '../../formatting/values';
 import { useTrack } from '../../hooks/library/useTracks';
 import { getKeyName } from '../../models/camelot';
 import type { Track } from '../../models/Track';
+import { Divider } from '../../theme/layout';
 import { useTrackActions, type TrackActionHandlers } from './useTrackActions';
+
+const ART_SIZE = 64;
 
 /** Cancels the rows' own padding, which aligns their icons with the title. */
 const Actions = styled.View`
@@ -36,7 +40,13 @@ export function TrackActionsDialog({
   const getActions = useTrackActions(handlers);
   if (!track) return null;
   return (
-    <Dialog title={track.title} message={getSummary(track)} onClose={onClose}>
+    <Dialog
+      title={track.title}
+      message={getSummary(track)}
+      art={<TrackArt trackId={trackId} size={ART_SIZE} />}
+      onClose={onClose}
+    >
+      <Divider />
       <Actions>
         {getActions(track).map(({ onPress, ...action }) => (
           <ListRow

@@ -1,13 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import styled from 'styled-components/native';
 import type { Recording } from '../../audio/recording/RecordingLibrary';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { usePlatform } from '../../contexts/AppServicesContext';
 import { useConfirm, useToast } from '../../contexts/OverlayContext';
 import { useEngine } from '../../hooks/audio/useEngine';
-import { Fill, Row } from '../../theme/layout';
+import { Row, TOUCH_TARGET_SIZE } from '../../theme/layout';
 import { RenameRecordingDialog } from './RenameRecordingDialog';
+
+const ShareButton = styled(Button)`
+  flex: 1;
+  min-height: ${TOUCH_TARGET_SIZE}px;
+`;
 
 export function RecordingActions({ recording }: { recording: Recording }) {
   const { device } = usePlatform();
@@ -29,7 +35,7 @@ export function RecordingActions({ recording }: { recording: Recording }) {
   async function confirmDeletion() {
     const isConfirmed = await confirm({
       title: `Delete “${recording.title}”?`,
-      message: 'It is only on this phone, so this cannot be undone.',
+      message: 'It is only on this phone, so this can’t be undone.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -38,21 +44,22 @@ export function RecordingActions({ recording }: { recording: Recording }) {
 
   return (
     <Row>
-      <Fill>
-        <Button
-          variant="accent"
-          icon="share-variant"
-          label="Share"
-          isLoading={sharing.isPending}
-          onPress={() => sharing.mutate()}
-        />
-      </Fill>
+      <ShareButton
+        variant="accent"
+        icon="share-variant"
+        label="Share"
+        isLoading={sharing.isPending}
+        onPress={() => sharing.mutate()}
+      />
+
       <IconButton
+        variant="neutral"
         icon="pencil-outline"
         label={`Rename ${recording.title}`}
         onPress={() => setIsRenaming(true)}
       />
       <IconButton
+        variant="neutral"
         icon="trash-can-outline"
         label={`Delete ${recording.title}`}
         onPress={confirmDeletion}

@@ -3,20 +3,23 @@ import { useStore } from 'zustand';
 import type { Recording } from '../../audio/recording/RecordingLibrary';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
+import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { formatDate, formatDuration } from '../../formatting/values';
 import { useEngine } from '../../hooks/audio/useEngine';
-import { Panel, Row } from '../../theme/layout';
+import { Fill, Panel, Row } from '../../theme/layout';
 import { RecordingActions } from './RecordingActions';
 import { RecordingSeekBar } from './RecordingSeekBar';
 
+const ART_SIZE = 48;
 const BYTES_PER_MEGABYTE = 1_000_000;
 
 const Summary = styled(Touchable)`
   flex: 1;
-  align-self: stretch;
-  justify-content: center;
+  flex-direction: row;
+  align-items: center;
+  gap: 12px;
 `;
 
 function describeRecording({
@@ -53,15 +56,22 @@ export function RecordingCard({
   }
 
   return (
-    <Panel $padding={12} $gap={4}>
+    <Panel $padding={12} $gap={8}>
       <Row $gap={12}>
         <Summary aria-expanded={isSelected} onPress={onSelect}>
-          <Text variant="heading" numberOfLines={isSelected ? 3 : 1}>
-            {recording.title}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {describeRecording(recording)}
-          </Text>
+          <IconTile
+            icon="waveform"
+            color={isSelected ? 'accent' : 'textSecondary'}
+            size={ART_SIZE}
+          />
+          <Fill>
+            <Text variant="heading" numberOfLines={isSelected ? 3 : 1}>
+              {recording.title}
+            </Text>
+            <Text variant="caption" color="textSecondary">
+              {describeRecording(recording)}
+            </Text>
+          </Fill>
         </Summary>
         <IconButton
           icon={isPlaying ? 'pause' : 'play'}

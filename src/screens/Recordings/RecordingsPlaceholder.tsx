@@ -16,7 +16,7 @@ export function RecordingsPlaceholder() {
   if (status === 'failed') {
     return (
       <ErrorState
-        title="Can’t open your recordings"
+        title="Couldn’t load your recordings"
         message="This phone’s storage could not be read."
         onRetry={() => library.refresh()}
       />
