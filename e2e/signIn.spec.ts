@@ -103,3 +103,20 @@ test('a revoked token is replaced from the Library', async ({ page }) => {
   await expect(getHeading(page, 'Library')).toBeVisible();
   await expect(getText(page, 'You were signed out')).toHaveCount(0);
 });
+
+test('signing in again returns to Generate with its description', async ({
+  page,
+}) => {
+  const account = await signInToNewAccount(page);
+  await account.sendRequest('POST', '/auth/sign-out');
+  await page.reload();
+  await pressButton(page, 'Generate');
+  await fillField(page, 'Description', 'Warm piano house');
+
+  await pressButton(page, 'Sign in');
+  await submitCredentials(page, account);
+
+  await expect(page.getByRole('textbox', { name: 'Description' })).toHaveValue(
+    'Warm piano house',
+  );
+});

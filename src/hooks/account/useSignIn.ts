@@ -1,4 +1,8 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  useNavigationState,
+} from '@react-navigation/native';
 import { useState } from 'react';
 import type { ApiClient } from '../../api/ApiClient';
 import type { Session } from '../../api/generated/types.gen';
@@ -10,8 +14,12 @@ type AuthRequest = (apiClient: ApiClient) => Promise<Session | null>;
 
 /** Runs one authentication request at a time and starts the session that it returns. */
 export function useSignIn() {
-  const { apiClient, session } = useAppServices();
+  const { apiClient, platform, session } = useAppServices();
   const navigation = useNavigation();
+  const signInScreenCount = useNavigationState(
+    ({ routes }) =>
+      routes.length - routes.findIndex(({ name }) => name === 'SignIn'),
+  );
   const [isPending, setIsPending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -24,11 +32,12 @@ export function useSignIn() {
       if (!response) return;
       const previousUser = session.store.getState().user;
       await session.start(response);
-      // Another account gets a new navigator; the same account returns to its own.
+      // Another account gets a new navigator; the same account returns to the screen it came from.
       if (previousUser?.id === response.user.id) {
-        navigation.dispatch(StackActions.popToTop());
+        navigation.dispatch(StackActions.pop(signInScreenCount));
       }
     } catch (error) {
+      platform.device.playHaptic('error');
       setErrorMessage(getErrorMessage(error));
     } finally {
       setIsPending(false);

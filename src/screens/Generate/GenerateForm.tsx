@@ -5,10 +5,12 @@ import styled from 'styled-components/native';
 import { CreditBalance } from '../../components/CreditBalance';
 import { KeyField } from '../../components/KeyWheel/KeyField';
 import { Screen } from '../../components/Screen';
+import { SessionExpiredBanner } from '../../components/SessionExpiredBanner';
 import { Text } from '../../components/Text';
 import { VocalSelector } from '../../components/VocalSelector';
 import { formatDuration } from '../../formatting/values';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+import { useIsTablet } from '../../hooks/useIsTablet';
 import { Column } from '../../theme/layout';
 import {
   BPM_RANGE,
@@ -35,6 +37,7 @@ export function GenerateForm({
 }) {
   const { values, isSubmitting, setFieldValue, submitForm } =
     useFormikContext<FormValues>();
+  const isTablet = useIsTablet();
   const promptRef = useRef<TextInput>(null);
   useDiscardGuard(values.prompt.trim() !== '' && !isSubmitting, {
     title: 'Discard your description?',
@@ -56,13 +59,14 @@ export function GenerateForm({
         <SubmitFooter errorMessage={errorMessage} onSubmit={handleSubmit} />
       }
     >
-      <Column $gap={12}>
+      <Column $gap={isTablet ? 24 : 12}>
+        <SessionExpiredBanner />
         <PromptField ref={promptRef} />
         <VocalSelector
           isVocal={values.isVocal}
           onChange={isVocal => setFieldValue('isVocal', isVocal)}
         />
-        <Column $gap={4}>
+        <Column $gap={isTablet ? 24 : 4}>
           <SliderField
             name="bpm"
             label="Tempo"

@@ -27,10 +27,12 @@ const styles = StyleSheet.create({
   },
 });
 
-const Counter = styled(Text)`
+const CounterFrame = styled.View`
   position: absolute;
   right: 12px;
-  bottom: 8px;
+  bottom: 0px;
+  height: 35px;
+  justify-content: center;
 `;
 
 const ExampleButton = styled(Touchable)`
@@ -74,13 +76,15 @@ export function PromptField({ ref }: { ref: Ref<TextInput> }) {
               </Text>
             </ExampleButton>
           )}
-          <Counter
-            variant="caption"
-            color={characterCount > maxCount ? 'error' : 'textSecondary'}
-            aria-label={`${characterCount} of ${maxCount} characters`}
-          >
-            {characterCount} / {maxCount}
-          </Counter>
+          <CounterFrame>
+            <Text
+              variant="caption"
+              color={characterCount > maxCount ? 'error' : 'textSecondary'}
+              aria-label={`${characterCount} of ${maxCount} characters`}
+            >
+              {characterCount} / {maxCount}
+            </Text>
+          </CounterFrame>
         </>
       }
     />

@@ -21,6 +21,9 @@ const LANE_LEVELS: StemRecord<string> = {
 
 const Frame = styled.View`
   flex-grow: 1;
+  width: 100%;
+  max-width: 400px;
+  align-self: center;
   align-items: center;
   justify-content: center;
   gap: 28px;

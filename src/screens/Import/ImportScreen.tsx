@@ -5,6 +5,7 @@ import { JobCard } from '../../components/jobs/JobCard';
 import { NeedsConnectionBanner } from '../../components/NeedsConnectionBanner';
 import { Screen } from '../../components/Screen';
 import { SeparationUsage } from '../../components/SeparationUsage';
+import { SessionExpiredBanner } from '../../components/SessionExpiredBanner';
 import { Text } from '../../components/Text';
 import { ConnectionBanner } from '../../components/tracks/ConnectionBanner';
 import { useJobs } from '../../hooks/library/useJobs';
@@ -45,6 +46,7 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
         />
       }
     >
+      <SessionExpiredBanner />
       {isOnline ? (
         <ConnectionBanner
           query={jobsQuery}

@@ -3,12 +3,13 @@ import { EmptyState } from '../../components/EmptyState';
 import { JobCard } from '../../components/jobs/JobCard';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
+import { SessionExpiredBanner } from '../../components/SessionExpiredBanner';
 import { AddTrackButtons } from '../../components/tracks/AddTrackButtons';
 import { ConnectionBanner } from '../../components/tracks/ConnectionBanner';
 import { useJobs } from '../../hooks/library/useJobs';
 import { useJobsQuery } from '../../hooks/library/useLibraryQueries';
 import type { ScreenProps } from '../../navigation/routes';
-import { SCREEN_PADDING } from '../../theme/layout';
+import { Column, SCREEN_PADDING } from '../../theme/layout';
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: 8, padding: SCREEN_PADDING, paddingTop: 0 },
@@ -27,7 +28,7 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>) {
       <AddTrackButtons onOpen={routeName => navigation.navigate(routeName)} />
     </EmptyState>
   ) : (
-    <QueryPlaceholder query={query} errorTitle="Your jobs did not load" />
+    <QueryPlaceholder query={query} errorTitle="Couldn’t load your jobs" />
   );
 
   return (
@@ -39,12 +40,15 @@ export function JobsScreen({ navigation }: ScreenProps<'Jobs'>) {
         contentContainerStyle={styles.content}
         ListEmptyComponent={emptyState}
         ListHeaderComponent={
-          jobs.length > 0 ? (
-            <ConnectionBanner
-              query={query}
-              consequence="Your jobs will carry on when you reconnect."
-            />
-          ) : null
+          <Column>
+            <SessionExpiredBanner />
+            {jobs.length > 0 && (
+              <ConnectionBanner
+                query={query}
+                consequence="Your jobs will carry on when you reconnect."
+              />
+            )}
+          </Column>
         }
       />
     </Screen>

@@ -6,6 +6,7 @@ import { LOGO_SVG } from '../../theme/logo';
 
 const Frame = styled(Row)`
   flex-grow: 1;
+  max-height: 180px;
   justify-content: center;
   padding-top: 12px;
 `;

@@ -1,4 +1,3 @@
-import styled from 'styled-components/native';
 import { Button } from '../../components/Button';
 import { usePlatform } from '../../contexts/AppServicesContext';
 import type { IdentityProvider } from '../../services/platform/IdentityProvider';
@@ -9,11 +8,6 @@ const PROVIDER_LABELS = {
   google: 'Continue with Google',
 };
 
-const Frame = styled(Column)`
-  flex-grow: 1;
-  justify-content: flex-end;
-`;
-
 interface PlatformButtonsProps {
   disabled: boolean;
   onPress(provider: IdentityProvider): void;
@@ -22,7 +16,7 @@ interface PlatformButtonsProps {
 export function PlatformButtons({ disabled, onPress }: PlatformButtonsProps) {
   const { identityProviders } = usePlatform();
   return (
-    <Frame>
+    <Column>
       {identityProviders.map(provider => (
         <Button
           key={provider.name}
@@ -32,6 +26,6 @@ export function PlatformButtons({ disabled, onPress }: PlatformButtonsProps) {
           onPress={() => onPress(provider)}
         />
       ))}
-    </Frame>
+    </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { Formik } from 'formik';
 import { useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
+import styled from 'styled-components/native';
 import { z } from 'zod';
 import { signIn, signInWithPlatform, signUp } from '../../api/auth';
 import { zNewPassword, zSignInRequest } from '../../api/generated/zod.gen';
@@ -47,6 +48,15 @@ const MODES = {
   },
 } as const;
 
+const Form = styled.View`
+  flex-grow: 1;
+  width: 100%;
+  max-width: 420px;
+  align-self: center;
+  justify-content: center;
+  gap: 16px;
+`;
+
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { session } = useAppServices();
   const { submitRequest, isPending, errorMessage, clearError } = useSignIn();
@@ -76,42 +86,49 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     >
       {({ values, submitForm, resetForm }) => (
         <Screen title={expiredUser ? 'Sign in again' : undefined}>
-          <BrandHeader />
-          <Tabs
-            label="Sign in or create an account"
-            options={Object.values(MODES)}
-            value={modeName}
-            onChange={name => {
-              setModeName(name);
-              clearError();
-              resetForm({ values });
-            }}
-          />
-          <EmailField
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => passwordInput.current?.focus()}
-          />
-          <PasswordField ref={passwordInput} isNew={modeName === 'signUp'} />
-          {errorMessage && <Banner tone="error" message={errorMessage} />}
-          <Column $gap={0}>
-            <Button
-              variant="primary"
-              label={mode.label}
-              isLoading={isPending}
-              onPress={submitForm}
+          <Form>
+            <BrandHeader />
+            <Tabs
+              label="Sign in or create an account"
+              options={Object.values(MODES)}
+              value={modeName}
+              onChange={name => {
+                setModeName(name);
+                clearError();
+                resetForm({ values });
+              }}
             />
-            {modeName === 'signIn' && (
+            <EmailField
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => passwordInput.current?.focus()}
+            />
+            <PasswordField ref={passwordInput} isNew={modeName === 'signUp'} />
+            {errorMessage && <Banner tone="error" message={errorMessage} />}
+            <Column $gap={0}>
               <Button
-                variant="link"
-                label="Forgot your password?"
-                onPress={() =>
-                  navigation.navigate('PasswordReset', { email: values.email })
-                }
+                variant="primary"
+                label={mode.label}
+                isLoading={isPending}
+                onPress={submitForm}
               />
-            )}
-          </Column>
-          <PlatformButtons disabled={isPending} onPress={signInWithProvider} />
+              {modeName === 'signIn' && (
+                <Button
+                  variant="link"
+                  label="Forgot your password?"
+                  onPress={() =>
+                    navigation.navigate('PasswordReset', {
+                      email: values.email,
+                    })
+                  }
+                />
+              )}
+            </Column>
+            <PlatformButtons
+              disabled={isPending}
+              onPress={signInWithProvider}
+            />
+          </Form>
         </Screen>
       )}
     </Formik>

@@ -4,6 +4,7 @@ import { CreditBalance } from '../../components/CreditBalance';
 import { NeedsConnectionBanner } from '../../components/NeedsConnectionBanner';
 import { QueryPlaceholder } from '../../components/QueryPlaceholder';
 import { Screen } from '../../components/Screen';
+import { SessionExpiredBanner } from '../../components/SessionExpiredBanner';
 import { ERROR_MESSAGES } from '../../formatting/errorMessages';
 import { useCurrentUser } from '../../hooks/account/useCurrentUser';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -32,12 +33,17 @@ export function StoreScreen({ route }: ScreenProps<'Store'>) {
     };
   }
 
+  const creditPacks = products && (
+    <CreditPacks products={products} getButtonState={getButtonState} />
+  );
+
   return (
     <Screen
       title="Store"
       actions={<CreditBalance />}
       footer={notice && <Banner {...notice} />}
     >
+      <SessionExpiredBanner />
       {reason === 'quota' && !premium && (
         <Banner
           tone="warning"
@@ -53,13 +59,14 @@ export function StoreScreen({ route }: ScreenProps<'Store'>) {
       {products ? (
         <>
           <NeedsConnectionBanner />
+          {reason === 'credits' && creditPacks}
           {premiumProduct && (
             <PremiumCard
               priceText={premiumProduct.priceText}
               buttonState={getButtonState(premiumProduct)}
             />
           )}
-          <CreditPacks products={products} getButtonState={getButtonState} />
+          {reason !== 'credits' && creditPacks}
           <Button
             variant="link"
             label="Restore purchases"

@@ -67,6 +67,7 @@ export function useStorePurchases() {
     onSuccess(outcome) {
       if (outcome === 'granted') device.playHaptic('success');
     },
+    onError: () => device.playHaptic('error'),
   });
   const restore = useMutation({
     mutationFn: () => purchases.restorePurchases(),
@@ -76,7 +77,8 @@ export function useStorePurchases() {
       if (restoredCount > 0) showToast('Purchases restored.', 'success');
       else showToast('This account has no purchases to restore.');
     },
-    onError: () => showToast('Could not restore purchases.', 'error'),
+    onError: () =>
+      showToast('Couldn’t restore your purchases. Try again.', 'error'),
   });
   const isBusy = purchase.isPending || restore.isPending;
 
