@@ -15,11 +15,13 @@ export const BANNER_TONES = {
 
 type BannerTone = keyof typeof BANNER_TONES;
 
-const Frame = styled(Row)`
+const Frame = styled(Row)<{ $color: ColorName }>`
   min-height: 48px;
   padding-left: 12px;
   border-radius: ${({ theme }) => theme.radii.medium}px;
-  background-color: ${({ theme }) => theme.colors.surfaceElevated};
+  background-color: ${({ theme, $color }) => `${theme.colors[$color]}1a`};
+  border-width: 1px;
+  border-color: ${({ theme, $color }) => `${theme.colors[$color]}47`};
 `;
 
 const Message = styled(Fill)`
@@ -35,7 +37,7 @@ export interface BannerProps {
 export function Banner({ message, tone = 'info', action }: BannerProps) {
   const { icon, color } = BANNER_TONES[tone];
   return (
-    <Frame role="alert" aria-live="polite">
+    <Frame $color={color} role="alert" aria-live="polite">
       <Icon name={icon} color={color} size={22} />
       <Message>
         <Text variant="caption">{message}</Text>

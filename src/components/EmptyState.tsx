@@ -7,7 +7,7 @@ import { Text } from './Text';
 const Frame = styled.View`
   flex-grow: 1;
   width: 100%;
-  max-width: 360px;
+  max-width: 344px;
   align-self: center;
   align-items: center;
   justify-content: center;

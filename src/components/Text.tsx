@@ -35,13 +35,14 @@ const variants = StyleSheet.create({
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
+  /** The default also keeps a right-to-left title beside its icon or art. */
   align?: 'left' | 'center' | 'right';
 }
 
 export function Text({
   variant = 'body',
   color = 'text',
-  align,
+  align = 'left',
   style,
   ...textProps
 }: TextProps) {

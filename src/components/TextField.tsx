@@ -54,7 +54,7 @@ export function TextField({
 }: TextFieldProps) {
   const theme = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  const focusOutline = isFocused ? 'accent' : 'surfaceElevated';
+  const focusOutline = isFocused ? 'accent' : 'border';
   const note = error ?? hint;
   return (
     <Column $gap={6}>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import styled from 'styled-components/native';
+import { usePlatform } from '../../contexts/AppServicesContext';
 import type { TrackFilter } from '../../hooks/library/useTrackFilter';
 import type { SortOrder } from '../../services/library/sortTracks';
 import { TOUCH_TARGET_SIZE } from '../../theme/layout';
@@ -21,6 +22,7 @@ interface SortDialogProps {
 }
 
 export function SortDialog({ filter, onClose }: SortDialogProps) {
+  const { device } = usePlatform();
   const options: [SortOrder, string][] = [
     ['default', filter.group === 'catalog' ? 'Pairs' : 'Newest'],
     ['title', 'Title'],
@@ -39,6 +41,7 @@ export function SortDialog({ filter, onClose }: SortDialogProps) {
               role="radio"
               aria-checked={isChecked}
               onPress={() => {
+                device.playHaptic('selection');
                 filter.setSortOrder(sortOrder);
                 onClose();
               }}

@@ -39,7 +39,7 @@ function TrackDescriptionView({ track }: { track: Track }) {
         <Text
           variant="caption"
           color="textSecondary"
-          align="left"
+
           numberOfLines={1}
         >
           {track.artist}

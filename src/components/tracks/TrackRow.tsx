@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import styled from 'styled-components/native';
+import { usePlatform } from '../../contexts/AppServicesContext';
 import type { TrackStatus } from '../../formatting/trackStatus';
 import { useTrackJob } from '../../hooks/library/useJobs';
 import { useTrackStatus } from '../../hooks/library/useTrackStatus';
@@ -82,6 +83,7 @@ function renderFootnote(track: Track, status: TrackStatus, note?: string) {
 
 function TrackRowView(props: TrackRowProps) {
   const { track, note, isPending, onPress, onOpenActions } = props;
+  const { device } = usePlatform();
   const job = useTrackJob(track.id);
   const status = useTrackStatus(track, job);
   const { title, artist } = track;
@@ -90,13 +92,18 @@ function TrackRowView(props: TrackRowProps) {
   const openActions =
     onOpenActions && hasActions ? () => onOpenActions(track) : undefined;
 
+  function handleLongPress() {
+    device.playHaptic('impact');
+    openActions?.();
+  }
+
   return (
     <Frame>
       <Content
         aria-label={label.filter(Boolean).join(', ')}
         aria-busy={isPending}
         onPress={() => onPress(track)}
-        onLongPress={openActions}
+        onLongPress={openActions && handleLongPress}
       >
         <ArtFrame>
           {isPending ? (

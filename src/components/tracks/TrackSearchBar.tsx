@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import styled from 'styled-components/native';
 import type { TrackFilter } from '../../hooks/library/useTrackFilter';
 import { Fill, Row } from '../../theme/layout';
 import { IconButton } from '../IconButton';
@@ -6,6 +7,13 @@ import { TextField } from '../TextField';
 import { SortDialog } from './SortDialog';
 
 const MAX_QUERY_LENGTH = 100;
+
+/** As high as the search field. */
+const SortButton = styled(IconButton)`
+  width: 48px;
+  height: auto;
+  align-self: stretch;
+`;
 
 export function TrackSearchBar({ filter }: { filter: TrackFilter }) {
   const { query, setQuery, sortOrder } = filter;
@@ -37,7 +45,7 @@ export function TrackSearchBar({ filter }: { filter: TrackFilter }) {
           }
         />
       </Fill>
-      <IconButton
+      <SortButton
         icon="sort"
         label="Sort"
         variant={sortOrder === 'default' ? 'neutral' : 'accent'}

@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { useAccountServices } from '../../contexts/AccountServicesContext';
+import { usePlatform } from '../../contexts/AppServicesContext';
 import { useConfirm, useToast } from '../../contexts/OverlayContext';
 import { ERROR_MESSAGES } from '../../formatting/errorMessages';
 import { getTransferErrorMessage } from '../../formatting/trackStatus';
@@ -33,6 +34,7 @@ function getReplaceQuestion(playingDeckIds: DeckId[]) {
  */
 export function useDeckLoader() {
   const { engine, library } = useAccountServices();
+  const { device } = usePlatform();
   const navigation = useNavigation();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -94,6 +96,7 @@ export function useDeckLoader() {
       (await downloadTracks(tracks.map(track => track.id))) &&
       (await confirmReplacement(assignments.map(({ deckId }) => deckId)));
     if (!canLoad) return false;
+    device.playHaptic('impact');
     for (const { deckId, track } of assignments) {
       const latestTrack = library.trackStore.getState().get(track.id);
       if (latestTrack && isTrackLoadable(latestTrack)) {
