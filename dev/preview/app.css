@@ -1,3 +1,17 @@
+/* Barlow has Latin letters only. A phone falls back to its sans-serif font, and a browser to a serif one. */
+@font-face {
+  font-family: 'Barlow-Medium';
+  src: local('Arial'), local('Liberation Sans');
+}
+@font-face {
+  font-family: 'Barlow-SemiBold';
+  src: local('Arial Bold'), local('Liberation Sans Bold');
+}
+@font-face {
+  font-family: 'BarlowSemiCondensed-SemiBold';
+  src: local('Arial Bold'), local('Liberation Sans Bold');
+}
+
 @font-face {
   font-family: 'Barlow-Medium';
   src: url('../../assets/fonts/Barlow-Medium.ttf');
@@ -40,4 +54,9 @@ body,
 /* A phone moves a transformed view without redrawing it; a browser needs this hint to do the same. */
 [style*='transform'] {
   will-change: transform;
+}
+
+/* A phone's multiline input grows with its text. */
+textarea {
+  field-sizing: content;
 }
