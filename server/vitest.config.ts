@@ -4,6 +4,8 @@ const WORKER_TESTS = ['src/worker/**/*.test.ts'];
 
 export default defineConfig({
   test: {
+    // The default leaves one core idle, which is half of a CI machine.
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
     projects: [
