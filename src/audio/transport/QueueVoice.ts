@@ -39,6 +39,7 @@ export class QueueVoice extends Voice<QueueSource> {
   private readonly stretchRatio: number;
   private readonly offsetFrames: number;
   private enqueuedFrames = 0;
+  private lookaheadFrames = MIN_LOOKAHEAD_FRAMES;
 
   /** Returns null while the first chunk is not decoded. */
   static create(
@@ -108,12 +109,23 @@ export class QueueVoice extends Voice<QueueSource> {
 
   fillQueue(currentFrame: number): void {
     this.playbackRates.discardBefore(currentFrame);
-    const needsChunk = (lookaheadFrames: number) =>
-      this.hasUnderrun(
-        Math.min(currentFrame + lookaheadFrames, this.stopFrame + CHUNK_FRAMES),
-      ) && hasChunk(this.stream, this.firstStreamFrame + this.enqueuedFrames);
-    if (needsChunk(MAX_LOOKAHEAD_FRAMES)) this.enqueueChunk();
-    while (needsChunk(MIN_LOOKAHEAD_FRAMES)) this.enqueueChunk();
+    const endFrame = Math.min(
+      currentFrame + this.lookaheadFrames,
+      this.stopFrame + CHUNK_FRAMES,
+    );
+    while (
+      this.hasUnderrun(endFrame) &&
+      hasChunk(this.stream, this.firstStreamFrame + this.enqueuedFrames)
+    ) {
+      this.enqueueChunk();
+    }
+    // lookaheadFrames must not grow during a wait for a decode, or the next update would stretch all of it at once.
+    if (!this.hasUnderrun(endFrame)) {
+      this.lookaheadFrames = Math.min(
+        this.lookaheadFrames + CHUNK_FRAMES,
+        MAX_LOOKAHEAD_FRAMES,
+      );
+    }
   }
 
   private getConsumedFrames(frame: number): number {

@@ -81,6 +81,20 @@ describe('a stall of the JavaScript thread', () => {
     },
   );
 
+  it('causes no dropout when it lasts 2 s and follows a series of shorter ones', async () => {
+    const { harness } = await playDeck();
+    for (let index = 0; index < 10; index++) {
+      harness.renderStalled(0.592);
+      await harness.render(0.008);
+    }
+
+    const [left] = harness.renderStalled(2);
+
+    expect(
+      measureSignalError(left, getNoiseSample, 7 * 48_000 - LEAD_FRAMES),
+    ).toBeLessThan(1e-5);
+  });
+
   it('recovers in phase when it outlasts the queue', async () => {
     const { harness } = await playDeck();
 
