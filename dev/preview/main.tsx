@@ -11,6 +11,8 @@ import { browserDevice } from './browserDevice';
 import { browserNetworkMonitor } from './storage/browserNetworkMonitor';
 import { createBrowserStorage } from './storage/createBrowserStorage';
 
+const MEASURE_CLEAR_INTERVAL_MS = 10_000;
+
 const storage = await createBrowserStorage();
 const services = createDevelopmentServices({
   ...storage,
@@ -25,6 +27,9 @@ const services = createDevelopmentServices({
 
 // For index.html, the browser's console and the end-to-end tests.
 Object.assign(window, { previewServices: services });
+
+// React's development build adds a performance entry for each render, and the browser keeps them all.
+setInterval(() => performance.clearMeasures(), MEASURE_CLEAR_INTERVAL_MS);
 
 function rotateFrame(routeName: RouteName) {
   // A dialog keeps the orientation of the screen below it.
