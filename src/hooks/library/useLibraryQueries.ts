@@ -13,6 +13,8 @@ import {
 const JOB_POLL_INTERVAL_MS = 1000;
 const CATALOG_POLL_INTERVAL_MS = 2000;
 const RECONNECT_INTERVAL_MS = 5000;
+/** With no job or track to wait for, retrying less often saves the battery during a set. */
+const IDLE_RECONNECT_INTERVAL_MS = 30_000;
 
 function useIsProcessing(group: TrackGroup): boolean {
   return useStore(useAccountServices().library.trackStore, tracks =>
@@ -29,6 +31,10 @@ function useRefreshQuery(
   pollIntervalMs: number | false,
 ) {
   const { trackStore } = useAccountServices().library;
+  const reconnectIntervalMs =
+    pollIntervalMs === false
+      ? IDLE_RECONNECT_INTERVAL_MS
+      : RECONNECT_INTERVAL_MS;
   return useQuery({
     queryKey,
     // A query without data forgets its error on each attempt, which would make the banner flicker.
@@ -38,7 +44,7 @@ function useRefreshQuery(
     // Without this list a caller that reads no property would render on every poll.
     notifyOnChangeProps: ['status', 'isPaused'],
     refetchInterval: ({ state }) =>
-      state.status === 'error' ? RECONNECT_INTERVAL_MS : pollIntervalMs,
+      state.status === 'error' ? reconnectIntervalMs : pollIntervalMs,
   });
 }
 
