@@ -5,8 +5,6 @@ import { DESIGNS, type DesignName } from './designs/index.js';
 import { PALETTES, type Palette, type PaletteName } from './palettes.js';
 import { CANVAS_SIZE, createElement } from './svg.js';
 
-export type { DesignName, PaletteName };
-
 /** The seed chooses the design and the palette unless they are given. */
 export interface CoverArtOptions {
   seed: number;

@@ -101,7 +101,7 @@ export function drawRotated(angleDeg: number, children: string[]): string {
 }
 
 /** Moves the origin of `children` to `origin` and rotates them about it. */
-export function drawAt(
+export function drawTransformed(
   origin: Point,
   angleDeg: number,
   children: string[],

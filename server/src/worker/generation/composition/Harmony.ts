@@ -7,6 +7,7 @@ import type { StepRange } from './score.js';
 
 export const OCTAVE_SEMITONES = 12;
 export const TRIAD_INTERVALS = [1, 3, 5];
+export const SEVENTH_CHORD_INTERVALS = [1, 3, 5, 7];
 
 /** From this tempo, chords and melodies move at half speed. */
 const HALF_TIME_MIN_BPM = 150;

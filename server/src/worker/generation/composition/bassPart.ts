@@ -6,6 +6,7 @@ import {
   findNearestPitch,
   findPitchAbove,
   OCTAVE_SEMITONES,
+  SEVENTH_CHORD_INTERVALS,
   type Harmony,
 } from './Harmony.js';
 import { truncateAtStep, type Note } from './score.js';
@@ -90,7 +91,7 @@ function getApproachPitch(
 ): number {
   const nextRootPitch = getRootPitch(nextDegree, harmony);
   const pitchClasses = harmony
-    .getChordPitchClasses(degree, [1, 3, 5, 7])
+    .getChordPitchClasses(degree, SEVENTH_CHORD_INTERVALS)
     .filter(pitchClass => pitchClass !== nextRootPitch % OCTAVE_SEMITONES);
   return findNearestPitch(pitchClasses, nextRootPitch);
 }

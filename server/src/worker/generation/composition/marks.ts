@@ -14,12 +14,12 @@ const MARK_NAMES: Record<SectionType, string> = {
 /** Marks the first drop, then the other sections in order. Omitting the second build keeps it to eight. */
 export function createMarks(sections: Section[], bpm: number): ProposedMark[] {
   const drop = findFirstDrop(sections);
-  const others = sections.filter(
+  const otherSections = sections.filter(
     section =>
       section !== drop &&
       !(section.type === 'build' && section.repeatIndex > 0),
   );
-  return [drop, ...others].map(({ type, repeatIndex, startBar }) => ({
+  return [drop, ...otherSections].map(({ type, repeatIndex, startBar }) => ({
     name:
       repeatIndex === 0
         ? MARK_NAMES[type]

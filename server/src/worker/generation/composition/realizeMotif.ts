@@ -61,7 +61,7 @@ export function realizeMotif(
   let paths: Path[] = [{ scaleOffsets: [], cost: 0 }];
   for (const note of notes) {
     paths = SCALE_OFFSETS.map(scaleOffset => {
-      const { scaleOffsets, cost } = findCheapestPath(
+      const { scaleOffsets, cost } = findMinCostPath(
         paths.map(path => extendPath(path, scaleOffset, motif)),
       );
       return {
@@ -71,7 +71,7 @@ export function realizeMotif(
     });
   }
 
-  return findCheapestPath(paths).scaleOffsets.map((scaleOffset, index) => ({
+  return findMinCostPath(paths).scaleOffsets.map((scaleOffset, index) => ({
     startStep: notes[index].startStep,
     stepCount: notes[index].stepCount,
     pitch: getPitch(scaleOffset),
@@ -79,7 +79,7 @@ export function realizeMotif(
   }));
 }
 
-function findCheapestPath(paths: Path[]): Path {
+function findMinCostPath(paths: Path[]): Path {
   return findMaxBy(paths, path => -path.cost);
 }
 

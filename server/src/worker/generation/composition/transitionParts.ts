@@ -26,8 +26,10 @@ export function composeTransitionParts({
   const builds = sections.filter(({ type }) => type === 'build');
   const drops = sections.filter(({ type }) => type === 'drop');
   const breakdowns = sections.filter(({ type }) => type === 'breakdown');
-  const beforeDrops = drops.map(drop => sections[sections.indexOf(drop) - 1]);
-  const crashBars = [
+  const preDropSections = drops.map(
+    drop => sections[sections.indexOf(drop) - 1],
+  );
+  const crashBarIndices = [
     ...bars.flatMap(({ section, indexInSection }, index) =>
       section.type === 'drop' && indexInSection % BARS_PER_PHRASE === 0
         ? [index]
@@ -44,12 +46,12 @@ export function composeTransitionParts({
     {
       role: 'crash',
       sound: CYMBALS.crash,
-      notes: crashBars.map(barIndex => createNote(barIndex, 1)),
+      notes: crashBarIndices.map(barIndex => createNote(barIndex, 1)),
     },
     {
       role: 'riser',
       sound: { type: 'noise', name: 'riser' },
-      notes: beforeDrops.map(composeRiser),
+      notes: preDropSections.map(composeRiser),
     },
     {
       role: 'downlifter',

@@ -1,6 +1,7 @@
 import {
   findPitchAbove,
   OCTAVE_SEMITONES,
+  SEVENTH_CHORD_INTERVALS,
   TRIAD_INTERVALS,
   type Harmony,
 } from './Harmony.js';
@@ -8,7 +9,7 @@ import {
 /** Diatonic intervals above the root. The ninth chord leaves its root to the bass. */
 const CHORD_INTERVALS = {
   triad: TRIAD_INTERVALS,
-  seventh: [1, 3, 5, 7],
+  seventh: SEVENTH_CHORD_INTERVALS,
   ninth: [3, 5, 7, 9],
   addedNinth: [1, 9, 3, 5],
 };

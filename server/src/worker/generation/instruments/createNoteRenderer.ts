@@ -2,6 +2,7 @@ import { getSamplePath } from 'supersonic-scsynth-samples';
 import { decodeAudioFile } from '../../decoding/decodeAudioFile.js';
 import type { StereoPcm } from '../../pcm.js';
 import type { Part } from '../composition/score.js';
+import { memoize } from '../memoize.js';
 import { Random } from '../random.js';
 import { MOOD_SETTINGS } from '../style/moods.js';
 import { getStepSec } from '../timing.js';
@@ -15,15 +16,9 @@ import { renderSynthNote } from './synthesizer.js';
 /** Returns new samples on every call. */
 export type NoteRenderer = (note: NoteParameters) => StereoPcm;
 
-const recordingsByName = new Map<string, StereoPcm>();
-
-async function loadRecording(name: string): Promise<StereoPcm> {
-  const recording =
-    recordingsByName.get(name) ??
-    (await decodeAudioFile(getSamplePath(`${name}.flac`)));
-  recordingsByName.set(name, recording);
-  return recording;
-}
+const loadRecording = memoize((name: string) =>
+  decodeAudioFile(getSamplePath(`${name}.flac`)),
+);
 
 export async function createNoteRenderer(
   { role, sound }: Pick<Part, 'role' | 'sound'>,

@@ -3,7 +3,7 @@ import type { Waveform } from './sound.js';
 
 export const WAVETABLE_SIZE = 4096;
 
-/** Leaves room below the Nyquist frequency for vibrato. */
+/** Low enough that vibrato does not raise a harmonic above the Nyquist frequency. */
 const MAX_HARMONIC_HZ = 18000;
 /** Linear interpolation is accurate only for harmonics that span many table entries. */
 const MAX_HARMONIC_COUNT = WAVETABLE_SIZE / 32;

@@ -1,6 +1,8 @@
 import { SAMPLE_RATE } from '../../pcm.js';
 import { DENORMAL_OFFSET } from './signal.js';
 
+export type FilterType = 'lowpass' | 'highpass';
+
 const CONTROL_INTERVAL_FRAMES = 32;
 const MAX_CUTOFF_HZ = 20000;
 
@@ -10,7 +12,7 @@ export class SweptFilter {
   private lowState = 0;
 
   constructor(
-    private readonly type: 'lowpass' | 'highpass',
+    private readonly type: FilterType,
     private readonly q: number,
   ) {}
 

@@ -68,7 +68,7 @@ const ENERGY_OFFSETS_DB: Record<Energy, Partial<Record<Role, number>>> = {
   },
 };
 
-/** Makes room for a voice in the midrange. */
+/** Attenuates the parts that would mask a vocal in the midrange. */
 const VOCAL_OFFSETS_DB: Partial<Record<Role, number>> = {
   chords: -1.5,
   pad: -1,

@@ -2,9 +2,7 @@ import type { Section, SectionType } from '../composition/form.js';
 import { convertBarsToFrames } from '../timing.js';
 import type { BusEffect } from './clip.js';
 import { interpolateFrequency } from './signal.js';
-import { SweptFilter } from './SweptFilter.js';
-
-type FilterType = 'lowpass' | 'highpass';
+import { SweptFilter, type FilterType } from './SweptFilter.js';
 
 const FILTER_Q = 0.9;
 

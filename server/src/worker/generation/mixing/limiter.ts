@@ -2,8 +2,8 @@ import { STEM_NAMES } from '../../../models/stems.js';
 import { convertDbToGain, SAMPLE_RATE, type StemPcm } from '../../pcm.js';
 import { multiplySamples, sumStems } from './signal.js';
 
-/** Leaves room below -1 dBTP for the error of the inter-sample peak estimate. */
-const CEILING = convertDbToGain(-2);
+/** Headroom below -1 dBTP for the error of the inter-sample peak estimate. */
+const CEILING_AMPLITUDE = convertDbToGain(-2);
 /** The gain is computed at this interval and interpolated linearly. Block lengths are multiples of it. */
 const INTERVAL_FRAME_COUNT = 32;
 const INTERVAL_SEC = INTERVAL_FRAME_COUNT / SAMPLE_RATE;
@@ -43,7 +43,7 @@ export function* limitStems(
 
   for (const stems of blocks) {
     const maxGains = measureIntervalPeaks(stems).map(peak =>
-      Math.min(inputGain, CEILING / peak),
+      Math.min(inputGain, CEILING_AMPLITUDE / peak),
     );
     if (pending)
       yield applyLimit(pending.stems, [...pending.maxGains, ...maxGains]);

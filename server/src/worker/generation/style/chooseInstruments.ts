@@ -69,7 +69,7 @@ function chooseRequestedInstruments(
 ): InstrumentName[] {
   return (
     requestedFamilies
-      // Every track has a bass, and the genre knows best which.
+      // The generic `bass` family resolves to the genre's default instrument.
       .filter(family => family !== 'bass')
       .map(family =>
         allowedNames.filter(name => INSTRUMENTS[name].families[0] === family),

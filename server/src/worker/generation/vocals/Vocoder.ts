@@ -70,7 +70,7 @@ export class Vocoder {
     );
     applyFadeOut(excitation, convertSecToFrames(RELEASE_SEC));
     const output = new Float32Array(excitation.length + RESPONSE_SIZE);
-    const filter = createGrainFilter();
+    const filterGrain = createGrainFilter();
     let gain = 1;
     for (let frame = 0; frame < excitation.length; frame += HOP_FRAME_COUNT) {
       const timeSec = (frame + HOP_FRAME_COUNT) / SAMPLE_RATE;
@@ -84,7 +84,7 @@ export class Vocoder {
         GAIN_SMOOTHING *
         (velocity * computeLevelingGain(segment, rmsLevel / this.vowelLevel) -
           gain);
-      filter(
+      filterGrain(
         excitation.subarray(frame, frame + WINDOW.length),
         response,
         gain / this.vowelLevel,

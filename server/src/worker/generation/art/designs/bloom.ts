@@ -2,7 +2,7 @@ import type { Random } from '../../random.js';
 import type { Palette } from '../palettes.js';
 import {
   CENTER,
-  drawAt,
+  drawTransformed,
   drawBackground,
   drawCircle,
   drawGroup,
@@ -31,7 +31,7 @@ export function drawBloom(random: Random, palette: Palette): string[] {
       const width = (3.4 * length) / petalCount;
       const traceHalf = (side: number) =>
         `M0,0 C${0.45 * length},${side * width} ${0.8 * length},${0.8 * side * width} ${length},0Z`;
-      return drawAt([0, 0], (360 * (index + layer / 2)) / petalCount, [
+      return drawTransformed([0, 0], (360 * (index + layer / 2)) / petalCount, [
         fillPath(traceHalf(1) + traceHalf(-1), color),
         drawGroup({ 'fill-opacity': 0.4 }, [
           fillPath(traceHalf(1), colors[layer + 1]),
@@ -41,7 +41,7 @@ export function drawBloom(random: Random, palette: Palette): string[] {
   );
   return [
     drawBackground(random.pickItem([dark, light, accent])),
-    drawAt(center, random.nextFloat(0, 360), [
+    drawTransformed(center, random.nextFloat(0, 360), [
       ...layers,
       drawCircle([0, 0], 66, dark),
       drawRepeated(SEED_DOT_COUNT, index =>

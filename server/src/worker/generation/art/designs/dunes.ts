@@ -3,7 +3,7 @@ import type { Palette } from '../palettes.js';
 import {
   CENTER,
   defineGradient,
-  drawAt,
+  drawTransformed,
   drawBackground,
   drawCircle,
   fillPath,
@@ -43,7 +43,7 @@ export function drawDunes(random: Random, palette: Palette): string[] {
 function drawDune(random: Random, crest: Point): string {
   const amplitude = random.nextFloat(50, 95);
   const ridge = `M0,0 C${amplitude},45 ${-amplitude},60 ${-amplitude / 2},115 S${1.6 * amplitude},210 ${-2 * amplitude},360`;
-  return drawAt(crest, 0, [
+  return drawTransformed(crest, 0, [
     fillPath('M-520,170 C-240,150 -90,20 0,0 L90,110 V360 H-520Z', 'url(#lit)'),
     fillPath(`${ridge} H520 V190 C240,160 90,20 0,0Z`, 'url(#shaded)'),
   ]);

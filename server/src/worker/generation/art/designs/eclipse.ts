@@ -3,7 +3,7 @@ import type { Palette } from '../palettes.js';
 import {
   CENTER,
   createElement,
-  drawAt,
+  drawTransformed,
   drawBackground,
   drawCircle,
   drawGroup,
@@ -22,7 +22,7 @@ export function drawEclipse(random: Random, palette: Palette): string[] {
   const bead: Point = [radius, 0];
   return [
     drawBackground(dark),
-    drawAt([CENTER, CENTER], random.nextFloat(0, 360), [
+    drawTransformed([CENTER, CENTER], random.nextFloat(0, 360), [
       drawBlurred('corona', 42, [
         drawCircle([0, 0], radius + 115, ramp[0]),
         drawCircle([15, 30], radius + 65, ramp[1]),
@@ -36,13 +36,13 @@ export function drawEclipse(random: Random, palette: Palette): string[] {
             `M${radius - 5},-2 L${tipX},0 L${radius - 5},2Z`,
             ramp[3],
           );
-          return drawAt([0, 0], (360 * index) / RAY_COUNT, [ray]);
+          return drawTransformed([0, 0], (360 * index) / RAY_COUNT, [ray]);
         }),
       ]),
       drawBlurred('rim', 7, [drawCircle([7, 0], radius + 7, light)]),
       drawCircle([0, 0], radius, dark),
       drawBlurred('flare', 14, [drawCircle(bead, 34, light)]),
-      drawAt(bead, 0, [fillPath(FLARE_PATH, light)]),
+      drawTransformed(bead, 0, [fillPath(FLARE_PATH, light)]),
     ]),
   ];
 }

@@ -3,7 +3,7 @@ import type { Palette } from '../palettes.js';
 import {
   CENTER,
   defineGradient,
-  drawAt,
+  drawTransformed,
   drawBackground,
   drawCircle,
   drawClipped,
@@ -30,7 +30,7 @@ export function drawHalftone(random: Random, palette: Palette): string[] {
     defineGradient('planet', [ramp[3], ramp[2], ramp[1]]),
     drawBackground(backgroundColor),
     drawRepeated(14, () => drawStar(random, ringColor)),
-    drawAt(
+    drawTransformed(
       [CENTER, CENTER],
       random.pickItem([-1, 1]) * random.nextFloat(18, 38),
       [
@@ -51,7 +51,7 @@ function drawDotScreen(radius: number, color: string): string {
     const shade = Math.hypot(x / radius + 0.6, y / radius + 0.15) - 0.38;
     return shade > 0 ? drawCircle([x, y], 0.55 * shade * DOT_PITCH, color) : '';
   });
-  return drawAt([0, 0], 45, [dots]);
+  return drawTransformed([0, 0], 45, [dots]);
 }
 
 /** Sweep flag 1 draws the halves behind the planet, and 0 those in front. */
@@ -79,5 +79,5 @@ function drawStar(random: Random, color: string): string {
     random.nextFloat(0, 360),
   );
   const outline = `M${-size},0 Q0,0 0,${-size} Q0,0 ${size},0 Q0,0 0,${size} Q0,0 ${-size},0Z`;
-  return drawAt(position, 0, [fillPath(outline, color)]);
+  return drawTransformed(position, 0, [fillPath(outline, color)]);
 }

@@ -2,7 +2,7 @@ import type { Random } from '../../random.js';
 import type { Palette } from '../palettes.js';
 import {
   CENTER,
-  drawAt,
+  drawTransformed,
   drawBackground,
   drawCircle,
   drawRepeated,
@@ -65,7 +65,7 @@ function drawFrond(
       ? [-spreadDeg, 0, spreadDeg]
       : [-spreadDeg, spreadDeg];
     node = offsetPoint(node, nodeSpacing, headingDeg);
-    return drawAt(node, headingDeg, [
+    return drawTransformed(node, headingDeg, [
       strokePath(`M2,0 H${-nodeSpacing}`, color, 7),
       ...leafAnglesDeg.map(leafAngleDeg =>
         drawLeaf(
@@ -81,5 +81,5 @@ function drawFrond(
 function drawLeaf(angleDeg: number, length: number, color: string): string {
   const [bulgeX, bulgeY] = [0.55 * length, 0.2 * length];
   const outline = `M-4,0 Q${bulgeX},${-bulgeY} ${length},0 Q${bulgeX},${bulgeY} -4,0Z`;
-  return drawAt([0, 0], angleDeg, [fillPath(outline, color)]);
+  return drawTransformed([0, 0], angleDeg, [fillPath(outline, color)]);
 }

@@ -4,7 +4,7 @@ import {
   CANVAS_SIZE,
   CENTER,
   defineGradient,
-  drawAt,
+  drawTransformed,
   drawBackground,
   drawCircle,
   drawClipped,
@@ -66,7 +66,7 @@ function drawStep(
   const front = back + 20;
   const treadDepth = 11;
   const y = FLOOR_Y + (index + 1 - STEP_COUNT) * STEP_HEIGHT;
-  return drawAt([CENTER, y], 0, [
+  return drawTransformed([CENTER, y], 0, [
     fillPath(`M${-back},0 H${back} L${front},${treadDepth} H${-front}Z`, light),
     drawRect([-front, treadDepth], [2 * front, STEP_HEIGHT - treadDepth], dark),
   ]);

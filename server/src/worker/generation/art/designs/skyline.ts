@@ -4,7 +4,7 @@ import {
   CANVAS_SIZE,
   CENTER,
   defineGradient,
-  drawAt,
+  drawTransformed,
   drawBackground,
   drawCircle,
   drawRect,
@@ -66,7 +66,7 @@ function drawRow(random: Random, row: Row): string {
     const width = (columnCount + 1) * WINDOW_PITCH_X;
     const height = random.nextInt(row.minHeight, row.maxHeight);
     buildings.push(
-      drawAt([x, CANVAS_SIZE - height], 0, [
+      drawTransformed([x, CANVAS_SIZE - height], 0, [
         drawRect([0, 0], [width, height], row.wallColor),
         fillPath(pickRoof(random, width), row.wallColor),
         drawWindows(random, columnCount, height, row.windowColors),

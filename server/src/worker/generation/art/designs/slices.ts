@@ -4,7 +4,7 @@ import {
   CANVAS_SIZE,
   CENTER,
   defineGradient,
-  drawAt,
+  drawTransformed,
   drawBackground,
   drawCircle,
   drawClipped,
@@ -42,7 +42,9 @@ export function drawSlices(random: Random, palette: Palette): string[] {
     const isMiddle = 2 * index + 1 === stripCount;
     const shift = isMiddle ? 0 : (-1) ** index * random.nextFloat(10, 38);
     const strip = drawRect([0, top], [CANVAS_SIZE, stripHeight - 3], dark);
-    return drawClipped(`strip${index}`, strip, [drawAt([shift, 0], 0, record)]);
+    return drawClipped(`strip${index}`, strip, [
+      drawTransformed([shift, 0], 0, record),
+    ]);
   });
   return [
     defineGradient('ramp', [ramp[3], ramp[2], ramp[1]]),

@@ -3,7 +3,7 @@ import type { Palette } from '../palettes.js';
 import {
   CANVAS_SIZE,
   CENTER,
-  drawAt,
+  drawTransformed,
   drawBackground,
   drawGroup,
   drawRect,
@@ -85,5 +85,5 @@ function drawMedallion(centerX: number, colors: string[]): string {
       );
     });
   });
-  return drawAt([centerX, CENTER], 0, diamonds);
+  return drawTransformed([centerX, CENTER], 0, diamonds);
 }

@@ -2,7 +2,7 @@ import type { Random } from '../../random.js';
 import type { Palette } from '../palettes.js';
 import {
   CANVAS_SIZE,
-  drawAt,
+  drawTransformed,
   drawGroup,
   drawRect,
   drawRepeated,
@@ -40,7 +40,7 @@ export function drawTiles(random: Random, palette: Palette): string[] {
     const [backgroundColor, shapeColor] =
       (column + row) % 2 === 0 ? colors : colors.toReversed();
     const center: Point = [(column + 0.5) * tileSize, (row + 0.5) * tileSize];
-    return drawAt(center, 90 * random.nextInt(0, 3), [
+    return drawTransformed(center, 90 * random.nextInt(0, 3), [
       drawGroup({ transform: `scale(${tileSize / 2})` }, [
         drawRect([-1, -1], [2, 2], backgroundColor),
         fillPath(shapes[(index + row) % shapes.length], shapeColor),
