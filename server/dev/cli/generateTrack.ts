@@ -16,6 +16,7 @@ import {
   type TrackPlan,
 } from '../../src/worker/generation/planTrack.js';
 import { renderStems } from '../../src/worker/generation/renderStems.js';
+import type { GenerationRequest } from '../../src/worker/task.js';
 import { resolveArgumentPath } from './resolveArgumentPath.js';
 import { WavWriter } from './WavWriter.js';
 
@@ -25,23 +26,32 @@ const SEED_RANGE = 2 ** 32;
 const CATALOG_IDS = CATALOG_PRESETS.map(({ id }) => id);
 const OUTPUT_NAMES = [...STEM_NAMES, 'mix'] as const;
 
-const [, generationJobSchema] = jobRequestSchema.options;
-const requestSchema = generationJobSchema.shape.params.extend({
-  prompt: generationJobSchema.shape.prompt,
-  seed: z.int(),
-});
+const OPTIONS = {
+  prompt: { type: 'string' },
+  bpm: { type: 'string' },
+  key: { type: 'string' },
+  'length-sec': { type: 'string' },
+  vocal: { type: 'boolean' },
+  seed: { type: 'string' },
+  'catalog-id': { type: 'string' },
+  'output-directory': { type: 'string' },
+} as const;
 
-const { values: options } = parseArgs({
-  options: {
-    prompt: { type: 'string' },
-    bpm: { type: 'string' },
-    key: { type: 'string' },
-    'length-sec': { type: 'string' },
-    vocal: { type: 'boolean', default: false },
-    seed: { type: 'string' },
-    'catalog-id': { type: 'string' },
-    'output-directory': { type: 'string' },
-  },
+const [, generationJobSchema] = jobRequestSchema.options;
+const { prompt: promptSchema, params: paramsSchema } =
+  generationJobSchema.shape;
+const textSchema = z.string('is required');
+const integerSchema = textSchema
+  .regex(/^-?\d+$/, 'must be an integer')
+  .transform(Number);
+/** Keyed by option name, so that each issue names the option to correct. */
+const requestOptionsSchema = z.object({
+  prompt: textSchema.pipe(promptSchema),
+  bpm: integerSchema.pipe(paramsSchema.shape.bpm),
+  key: textSchema.toUpperCase().pipe(paramsSchema.shape.key),
+  'length-sec': integerSchema.pipe(paramsSchema.shape.lengthSec),
+  vocal: z.boolean().default(false),
+  seed: integerSchema.pipe(z.int()).default(() => randomInt(SEED_RANGE)),
 });
 
 function exitWithUsage(message: string): never {
@@ -49,26 +59,44 @@ function exitWithUsage(message: string): never {
   process.exit(2);
 }
 
-async function planTrack(): Promise<TrackPlan> {
-  const catalogId = options['catalog-id'];
-  if (catalogId) {
-    return CATALOG_IDS.includes(catalogId)
-      ? getCatalogPlan(catalogId)
-      : exitWithUsage(
-          `--catalog-id must be one of ${CATALOG_IDS.join(', ')}; got "${catalogId}"`,
-        );
+function parseOptions() {
+  try {
+    return parseArgs({ options: OPTIONS }).values;
+  } catch (error) {
+    if (error instanceof TypeError) exitWithUsage(error.message);
+    throw error;
   }
-  const { data: request, error } = requestSchema.safeParse({
-    prompt: options.prompt,
-    bpm: Number(options.bpm),
-    key: options.key?.toUpperCase(),
-    lengthSec: Number(options['length-sec']),
-    isVocal: options.vocal,
-    seed: Number(options.seed ?? randomInt(SEED_RANGE)),
-  });
-  return error
-    ? exitWithUsage(z.prettifyError(error))
-    : planRequestedTrack(request);
+}
+
+function planCatalogTrack(
+  catalogId: string,
+  requestOptions: object,
+): TrackPlan {
+  const [conflictingOption] = Object.keys(requestOptions);
+  if (conflictingOption) {
+    exitWithUsage(
+      `--${conflictingOption} cannot be combined with --catalog-id`,
+    );
+  }
+  if (!CATALOG_IDS.includes(catalogId)) {
+    exitWithUsage(
+      `--catalog-id must be one of ${CATALOG_IDS.join(', ')}; got "${catalogId}"`,
+    );
+  }
+  return getCatalogPlan(catalogId);
+}
+
+function parseRequest(requestOptions: object): GenerationRequest {
+  const { data, error } = requestOptionsSchema.safeParse(requestOptions);
+  if (error) {
+    exitWithUsage(
+      error.issues
+        .map(({ path, message }) => `--${path.join('.')}: ${message}`)
+        .join('\n'),
+    );
+  }
+  const { 'length-sec': lengthSec, vocal: isVocal, ...fields } = data;
+  return { ...fields, lengthSec, isVocal };
 }
 
 async function writeTrack(
@@ -94,11 +122,17 @@ async function writeTrack(
   await Promise.all(writers.map(writer => writer.close()));
 }
 
-const directory =
-  options['output-directory'] ??
-  exitWithUsage('--output-directory is required');
-const plan = await planTrack();
-await writeTrack(plan, resolveArgumentPath(directory));
+const {
+  'output-directory': outputPath,
+  'catalog-id': catalogIdOption,
+  ...options
+} = parseOptions();
+if (!outputPath) exitWithUsage('--output-directory is required');
+const plan =
+  catalogIdOption === undefined
+    ? await planRequestedTrack(parseRequest(options))
+    : planCatalogTrack(catalogIdOption, options);
+await writeTrack(plan, resolveArgumentPath(outputPath));
 const { seed, genre, mood, energy, instruments, vocal } = plan.spec;
 console.log(
   JSON.stringify({
