@@ -25,6 +25,6 @@ it('forks a sequence that does not depend on earlier draws', () => {
   );
 });
 
-it('refuses to pick from an empty list', () => {
+it('throws when items is empty', () => {
   expect(() => new Random(1).pickItem([])).toThrow('items must not be empty');
 });

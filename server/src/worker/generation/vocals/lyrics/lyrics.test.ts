@@ -7,14 +7,15 @@ import { LYRICS } from './lyrics.js';
 const FAST_VOICE = { fliteVoice: 'kal', speechHz: 100 };
 
 /** Speaks all lines at once and separates them at the pauses. */
-async function findLinesOfOtherLength(lines, syllableCount) {
+async function findSyllableCountMismatches(lines, expectedCount) {
   const { phonemes } = await synthesizeSpeech(lines.join('; '), FAST_VOICE);
-  const counts = [];
+  const syllableCounts = [];
   phonemes.forEach((phoneme, index) => {
-    if (phoneme.startSec !== phonemes[index - 1]?.endSec) counts.push(0);
-    if (isVowel(phoneme)) counts[counts.length - 1]++;
+    if (phoneme.startSec !== phonemes[index - 1]?.endSec)
+      syllableCounts.push(0);
+    if (isVowel(phoneme)) syllableCounts[syllableCounts.length - 1]++;
   });
-  return lines.filter((_, index) => counts[index] !== syllableCount);
+  return lines.filter((_, index) => syllableCounts[index] !== expectedCount);
 }
 
 describe.each([
@@ -27,11 +28,13 @@ describe.each([
       ...verses.sung,
     ].flat();
 
-    expect(await findLinesOfOtherLength(lines, 7)).toEqual([]);
+    expect(await findSyllableCountMismatches(lines, 7)).toEqual([]);
   });
 
   it('have ten syllables in each rapped line', async () => {
-    expect(await findLinesOfOtherLength(verses.rap.flat(), 10)).toEqual([]);
+    expect(await findSyllableCountMismatches(verses.rap.flat(), 10)).toEqual(
+      [],
+    );
   });
 });
 
@@ -40,5 +43,5 @@ it('has three syllables in each tag', async () => {
     hooks.map(({ tag }) => tag),
   );
 
-  expect(await findLinesOfOtherLength(tags, 3)).toEqual([]);
+  expect(await findSyllableCountMismatches(tags, 3)).toEqual([]);
 });
