@@ -48,13 +48,16 @@ const ENERGY_OFFSETS_DB: Record<Energy, Partial<Record<Role, number>>> = {
   low: {
     snare: -1,
     clap: -1.5,
-    openHat: -2,
-    ride: -2,
+    // Soft instruments have little treble, so the cymbals and the shaker have to supply it.
+    closedHat: 1,
+    ride: 2,
+    shaker: 3,
     crash: -4,
     riser: -3,
     downlifter: -4,
     impact: -3,
-    pad: 1,
+    chords: -1,
+    lead: -1,
   },
   medium: {},
   high: {
